@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { closeRun, EMPTY_NOTE_LOG, logFrame } from './heldNotes';
 import { getNoteFrequency, measureCents } from './notes';

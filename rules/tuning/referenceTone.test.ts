@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import FFT from 'fft.js';
 
 import { OUTPUT_SAMPLE_RATE } from '@/rules/audio/pcm';

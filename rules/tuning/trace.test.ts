@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { PitchFrame } from './frames';
 import { appendFrame, computeTrace, createHistory, type Trace } from './trace';
