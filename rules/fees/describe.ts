@@ -1,0 +1,40 @@
+import { sortBy } from 'es-toolkit/array';
+
+import { formatDuration, formatMonth } from '@/rules/calendar/format';
+import { shiftMonth } from '@/rules/calendar/months';
+import type { Month } from '@/rules/calendar/types';
+import type { AmountFormatter } from '@/rules/money/formatAmount';
+import type { FeeTerms, Student } from '@/rules/records/types';
+
+import type { Statement } from './statement';
+import { getTerms } from './terms';
+
+function describeTerms(terms: FeeTerms, formatAmount: AmountFormatter): string {
+  const amount = formatAmount(terms.feeAmount);
+  return terms.feeType === 'hourly'
+    ? `${amount} an hour`
+    : `${amount} a month, due on day ${terms.billingDay}`;
+}
+
+/** Describes the terms of `month`, followed by each later change of terms. */
+export function describeFees(student: Student, month: Month, formatAmount: AmountFormatter): string[] {
+  const laterChanges = sortBy(student.earlierFees ?? [], ['through'])
+    .filter(({ through }) => through >= month)
+    .map(({ through }) => shiftMonth(through, 1))
+    .map((start) => `From ${formatMonth(start)}: ${describeTerms(getTerms(student, start), formatAmount)}`);
+  return [describeTerms(getTerms(student, month), formatAmount), ...laterChanges];
+}
+
+/** Explains how a statement's due amount came about: "2 h 30 min at ₩30,000". */
+export function describeCharge(
+  { terms, charge, adjustment }: Statement,
+  formatAmount: AmountFormatter,
+): string {
+  if (adjustment === 0) return 'Month off';
+  if (adjustment !== undefined) return `Adjusted from ${formatAmount(charge.due)}`;
+  if (terms.feeType === 'monthly') return charge.due > 0 ? 'Monthly fee' : 'No fee this month';
+
+  const taught = `${formatDuration(charge.completedMinutes)} at ${formatAmount(terms.feeAmount)}`;
+  if (charge.scheduledMinutes === 0) return taught;
+  return `${taught} · ${formatDuration(charge.scheduledMinutes)} still scheduled`;
+}

@@ -1,0 +1,21 @@
+/**
+ * ISO 4217 minor units, for the currencies that do not have two. This table is part of the storage
+ * format: `Intl` is not used because its digits vary between engines, which would rescale stored amounts.
+ */
+const CODES_BY_DECIMAL_COUNT = {
+  0: 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX UYI VND VUV XAF XOF XPF',
+  3: 'BHD IQD JOD KWD LYD OMR TND',
+};
+
+export function getDecimalCount(currency: string): number {
+  if (CODES_BY_DECIMAL_COUNT[0].includes(currency)) return 0;
+  if (CODES_BY_DECIMAL_COUNT[3].includes(currency)) return 3;
+  return 2;
+}
+
+/** The currency, and the device conventions used to read and write its amounts. */
+export interface MoneyFormat {
+  currency: string;
+  languageTag: string;
+  decimalMark: '.' | ',';
+}

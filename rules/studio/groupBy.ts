@@ -1,0 +1,11 @@
+/** `Map.groupBy`, which Node 20 lacks. A Map is required because imported ids are arbitrary strings. */
+export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  items.forEach((item) => {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  });
+  return groups;
+}
