@@ -1,0 +1,33 @@
+import { setStringAsync } from 'expo-clipboard';
+import { Linking, Platform, Share } from 'react-native';
+
+import { toDialableNumber } from '@/rules/text/phone';
+
+import type { Messaging } from './types';
+
+// `Linking.canOpenURL` is not consulted: it answers false for schemes that the manifest does not list.
+export const messaging: Messaging = {
+  async openDialer(phone) {
+    await Linking.openURL(`tel:${toDialableNumber(phone)}`);
+  },
+
+  async openSms(phone, body) {
+    const separator = Platform.OS === 'ios' ? '&' : '?';
+    const query = body ? `${separator}body=${encodeURIComponent(body)}` : '';
+    await Linking.openURL(`sms:${toDialableNumber(phone)}${query}`);
+  },
+
+  async shareText(text) {
+    try {
+      await Share.share({ message: text });
+    } catch (error) {
+      // A browser reports a dismissed share sheet as an AbortError.
+      if (!(error instanceof Error && error.name === 'AbortError')) throw error;
+    }
+  },
+
+  async copyText(text) {
+    const isCopied = await setStringAsync(text);
+    if (!isCopied) throw new Error('Clipboard.setStringAsync returned false');
+  },
+};

@@ -1,0 +1,132 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+
+import type { Device } from '@/device/types';
+import { toMoment } from '@/rules/calendar/days';
+import { topUpLessons } from '@/rules/schedule/topUp';
+import { isEmptyChange } from '@/rules/studio/change';
+import type { Command, CommandContext } from '@/rules/studio/command';
+import { applyChange, createEmptySnapshot, toSnapshot, toStudio } from '@/rules/studio/studio';
+
+import { loadStudio, NewerLayoutError, UnreadablePageError } from './persistence/loadStudio';
+import type { Repository } from './persistence/repository';
+import type { Actions, AppState, AppStore, LoadFailure, SuccessMessage } from './types';
+
+export type StoreDevice = Pick<Device, 'storage' | 'locale' | 'createId' | 'readClock'>;
+
+const SAVE_FAILED_MESSAGE = 'Couldn’t save, so nothing was changed. Storage may be full.';
+
+function toLoadFailure(error: unknown): LoadFailure {
+  if (error instanceof NewerLayoutError) return 'newerVersion';
+  return error instanceof UnreadablePageError ? 'unreadablePage' : 'unreadableStorage';
+}
+
+export function createAppStore({ storage, locale, createId, readClock }: StoreDevice): AppStore {
+  const enqueue = pLimit(1);
+  /** Undefined until loaded, and again once another instance of the app has written to storage. */
+  let repository: Repository | undefined;
+  storage.addExternalWriteListener?.(() => {
+    repository = undefined;
+  });
+
+  function createContext(): CommandContext {
+    return { now: toMoment(readClock()), createId };
+  }
+
+  async function openRepository(skipUnreadablePages = false): Promise<Repository> {
+    if (repository) return repository;
+    const loaded = await loadStudio(storage, { defaultCurrency: locale.currency, skipUnreadablePages });
+    repository = loaded.repository;
+    store.setState({
+      studio: loaded.studio,
+      damagedParts: loaded.damagedParts,
+      hasQuarantine: repository.hasQuarantine(),
+    });
+    return repository;
+  }
+
+  /** Runs `write` after all earlier writes. Resolves to false, after an error toast, if it fails. */
+  async function enqueueWrite(write: (target: Repository) => Promise<void>): Promise<boolean> {
+    try {
+      await enqueue(async () => write(await openRepository()));
+      return true;
+    } catch (error) {
+      console.warn('Write failed', error);
+      actions.showToast(SAVE_FAILED_MESSAGE, 'error');
+      return false;
+    }
+  }
+
+  /** Updates the state first, so that the screen responds at once, and rolls it back if the save fails. */
+  async function executeCommand(
+    target: Repository,
+    command: Command,
+    message?: SuccessMessage,
+  ): Promise<void> {
+    const before = store.getState().studio;
+    const change = command(before, createContext());
+    const after = isEmptyChange(change) ? before : applyChange(before, change);
+    store.setState({ studio: after });
+    try {
+      await target.saveChange(change);
+    } catch (error) {
+      store.setState({ studio: before });
+      throw error;
+    }
+    if (message) actions.showToast(typeof message === 'string' ? message : message(before, after));
+  }
+
+  const actions: Actions = {
+    async loadRecords(options) {
+      try {
+        await enqueue(() => openRepository(options?.skipUnreadablePages));
+      } catch (error) {
+        console.warn('Load failed', error);
+        store.setState({ status: toLoadFailure(error) });
+        return;
+      }
+      await actions.resumeApp();
+      store.setState({ status: 'ready' });
+    },
+
+    runCommand: (command, message) => enqueueWrite((target) => executeCommand(target, command, message)),
+
+    updateSettings: (fields) =>
+      actions.runCommand(({ settings }) => ({ settings: { ...settings, ...fields } })),
+
+    importSnapshot: (snapshot) =>
+      enqueueWrite(async (target) => {
+        const imported = toStudio(snapshot);
+        const studio = applyChange(imported, topUpLessons()(imported, createContext()));
+        await target.saveSnapshot(toSnapshot(studio));
+        store.setState({ studio, damagedParts: [] });
+      }),
+
+    async syncClock() {
+      const now = toMoment(readClock());
+      if (now.day === store.getState().now.day) store.setState({ now });
+      else await actions.resumeApp();
+    },
+
+    async resumeApp() {
+      store.setState({ now: toMoment(readClock()) });
+      await actions.runCommand(topUpLessons());
+    },
+
+    readQuarantine: () => enqueue(async () => (await openRepository()).readQuarantine()),
+    dismissDamageNotice: () => store.setState({ damagedParts: [] }),
+    showToast: (text, kind = 'success') => store.setState({ toast: { text, kind } }),
+    hideToast: () => store.setState({ toast: undefined }),
+  };
+
+  const store = createStore<AppState>(() => ({
+    status: 'loading',
+    studio: toStudio(createEmptySnapshot(locale.currency)),
+    now: toMoment(readClock()),
+    damagedParts: [],
+    hasQuarantine: false,
+    toast: undefined,
+    actions,
+  }));
+  return store;
+}
