@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/useIsCompact';
+import type { Student } from '@/rules/records/types';
+
+import { Avatar } from './Avatar';
+import { Card } from './ui/Card';
+import { Text } from './ui/Text';
+
+interface StudentCardProps {
+  student: Student;
+  detail: string;
+  badge?: ReactNode;
+  onPress?: () => void;
+}
+
+export function StudentCard({ student, detail, badge, onPress }: StudentCardProps): ReactNode {
+  const isCompact = useIsCompact();
+  return (
+    <Card onPress={onPress} style={isCompact ? styles.stack : styles.row}>
+      {!isCompact && <Avatar student={student} />}
+      <View style={isCompact ? styles.stackedTexts : styles.texts}>
+        <Text variant="strong">{student.name}</Text>
+        {detail ? (
+          <Text variant="caption" color="secondary">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {badge}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  texts: { flex: 1, gap: 2 },
+  stack: { alignItems: 'flex-start', gap: SPACING.sm },
+  stackedTexts: { alignSelf: 'stretch' },
+});

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useColors } from '@/hooks/useColors';
+
+import { Text } from './Text';
+
+export interface FieldLabels {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+export interface FieldProps<Value> extends FieldLabels {
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** `value` is a day or a time, according to `mode`. It is empty while nothing is chosen. */
+export interface DateTimeFieldProps extends FieldProps<string> {
+  mode: 'date' | 'time';
+}
+
+/** Puts a label above a control, and its error or hint below. */
+export function Field({ label, hint, error, children }: FieldLabels & { children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.field}>
+      <Text variant="label" color="secondary">
+        {label}
+      </Text>
+      {children}
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="caption" color="red">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="caption" color="secondary">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** Returns the outlined box shared by all inputs. */
+export function useInputBoxStyle(hasError: boolean): ViewStyle[] {
+  const colors = useColors();
+  return [
+    styles.inputBox,
+    { borderColor: hasError ? colors.red : colors.outline, backgroundColor: colors.card },
+  ];
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  inputBox: { minHeight: 48, borderWidth: 1, borderRadius: RADIUS.input, paddingHorizontal: SPACING.md },
+});

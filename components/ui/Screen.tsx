@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useColors } from '@/hooks/useColors';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface ScreenProps {
+  title: string;
+  /** Switches to the large header, with this line under the title. */
+  subtitle?: string;
+  /** The first screen of a tab has no back button. */
+  isTabRoot?: boolean;
+  headerActions?: ReactNode;
+  children: ReactNode;
+}
+
+/** The page frame: safe area and header. The content is usually a `ScreenScrollView` or a `ScreenList`. */
+export function Screen({ title, subtitle, isTabRoot, headerActions, children }: ScreenProps): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  return (
+    <View style={[styles.screen, { backgroundColor: colors.page, paddingTop: insets.top }]}>
+      <View style={[styles.header, isTabRoot && styles.rootHeader, { borderColor: colors.divider }]}>
+        {!isTabRoot && <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />}
+        <View style={styles.titles}>
+          <Text role="heading" aria-level={1} variant={subtitle ? 'title' : 'header'}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="secondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {headerActions}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** Controls that stay under the header while the content scrolls. */
+export function ScreenToolbar({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.toolbar}>{children}</View>;
+}
+
+/** Returns the padding and spacing of a screen's scrolling content. */
+export function useContentStyle(): ScrollViewProps['contentContainerStyle'] {
+  return [styles.content, { paddingBottom: SPACING.gutter + useBottomInset() }];
+}
+
+export function ScreenScrollView({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
+  const contentStyle = useContentStyle();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      {...props}
+      contentContainerStyle={[contentStyle, contentContainerStyle]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: 60,
+    paddingLeft: SPACING.sm,
+    paddingRight: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderBottomWidth: 1,
+  },
+  rootHeader: { paddingLeft: SPACING.gutter },
+  titles: { flex: 1, gap: 2 },
+  toolbar: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md, gap: SPACING.sm },
+  content: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md, gap: SPACING.md },
+});

@@ -1,0 +1,43 @@
+import type { ReactNode, Ref } from 'react';
+import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+
+import { useContentStyle } from './Screen';
+
+interface ScreenListProps<Item> extends FlatListProps<Item> {
+  header?: ReactNode;
+  footer?: ReactNode;
+  ref?: Ref<FlatList<Item>>;
+}
+
+/** Rows are spaced by a separator, because a virtualized list cannot measure a container's `gap`. */
+function Separator(): ReactNode {
+  return <View style={styles.separator} />;
+}
+
+/** The virtualized counterpart of `ScreenScrollView`. */
+export function ScreenList<Item>({ header, footer, ...props }: ScreenListProps<Item>): ReactNode {
+  const contentStyle = useContentStyle();
+  return (
+    <FlatList
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      initialNumToRender={8}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+      contentContainerStyle={[contentStyle, styles.content]}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 0 },
+  separator: { height: 10 },
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+  footer: { gap: SPACING.md, paddingTop: SPACING.md },
+});
