@@ -1,0 +1,44 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { type ReactNode, useState } from 'react';
+
+import { HideAmountsButton } from '@/components/HideAmountsButton';
+import { MonthSelector } from '@/components/MonthSelector';
+import { ChoiceChips, toChoices } from '@/components/ui/ChoiceChips';
+import { Screen, ScreenToolbar } from '@/components/ui/Screen';
+import { useToday } from '@/hooks/useAppStore';
+import { getMonth } from '@/rules/calendar/months';
+import type { Month } from '@/rules/calendar/types';
+import type { LedgerFilter, TabRoutes } from '@/screens/routes';
+
+import { MonthLedger, OutstandingLedger } from './LedgerLists';
+
+const FILTER_CHOICES = toChoices<LedgerFilter>({ all: 'All', outstanding: 'Outstanding' });
+
+export function LedgerScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, 'Ledger'>): ReactNode {
+  const filter = route.params?.filter ?? 'all';
+  const thisMonth = getMonth(useToday());
+  // Undefined follows this month, also into the next one.
+  const [pickedMonth, setPickedMonth] = useState<Month>();
+  const month = pickedMonth ?? thisMonth;
+
+  return (
+    <Screen isTabRoot title="Ledger" headerActions={<HideAmountsButton />}>
+      <ScreenToolbar>
+        <ChoiceChips
+          isLabelHidden
+          label="Show"
+          choices={FILTER_CHOICES}
+          value={filter}
+          onChange={(nextFilter) => navigation.setParams({ filter: nextFilter })}
+        />
+        {filter === 'all' && (
+          <MonthSelector
+            month={month}
+            onChange={(nextMonth) => setPickedMonth(nextMonth === thisMonth ? undefined : nextMonth)}
+          />
+        )}
+      </ScreenToolbar>
+      {filter === 'all' ? <MonthLedger month={month} /> : <OutstandingLedger />}
+    </Screen>
+  );
+}

@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen, ScreenToolbar } from '@/components/ui/Screen';
+import { ScreenList } from '@/components/ui/ScreenList';
+import { SearchField } from '@/components/ui/SearchField';
+import { useAppStore } from '@/hooks/useAppStore';
+import type { Student } from '@/rules/records/types';
+import { listStudents, searchStudents, type StudentFilter } from '@/rules/students/search';
+
+import { StudentRow } from './StudentRow';
+
+function renderStudent({ item }: { item: Student }): ReactElement {
+  return <StudentRow student={item} />;
+}
+
+function NoStudents({ filter, isSearching }: { filter: StudentFilter; isSearching: boolean }): ReactNode {
+  const navigation = useNavigation();
+  if (isSearching) {
+    return (
+      <EmptyState
+        icon="search"
+        title="No match"
+        message="Try part of a name, a subject or a parent’s name."
+      />
+    );
+  }
+  if (filter === 'archived') {
+    return (
+      <EmptyState
+        icon="archive-outline"
+        title="No archived students"
+        message="Archive a student from their profile to stop their lessons and keep their history."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="people-outline"
+      title="No students yet"
+      message="Add your first student to start your schedule."
+    >
+      <Button label="Add first student" icon="add" onPress={() => navigation.navigate('StudentForm')} />
+    </EmptyState>
+  );
+}
+
+export function StudentsScreen(): ReactNode {
+  const navigation = useNavigation();
+  const students = useAppStore((state) => state.studio.students);
+  const [filter, setFilter] = useState<StudentFilter>('active');
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+
+  return (
+    <Screen
+      isTabRoot
+      title="Students"
+      headerActions={
+        <IconButton
+          icon="add"
+          label="Add Student"
+          fill="accentFill"
+          color="onAccentFill"
+          onPress={() => navigation.navigate('StudentForm')}
+        />
+      }
+    >
+      <ScreenToolbar>
+        <SearchField label="Search students" value={query} onChange={setQuery} />
+      </ScreenToolbar>
+      <ScreenList
+        data={searchStudents(listStudents(students, filter), deferredQuery)}
+        renderItem={renderStudent}
+        header={
+          <ChoiceChips
+            isLabelHidden
+            label="Show"
+            choices={[
+              { value: 'active', label: `Active · ${listStudents(students, 'active').length}` },
+              { value: 'archived', label: `Archived · ${listStudents(students, 'archived').length}` },
+            ]}
+            value={filter}
+            onChange={setFilter}
+          />
+        }
+        ListEmptyComponent={<NoStudents filter={filter} isSearching={deferredQuery.trim() !== ''} />}
+      />
+    </Screen>
+  );
+}
