@@ -37,6 +37,7 @@ const NO_FRAMEWORK = { regex: '^(@?react|@?expo|zustand)', message: 'rules/ is p
 module.exports = defineConfig([
   { ignores: ['dist', 'build', '**/.expo', 'android', 'ios', 'test-results'] },
   expoConfig,
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
