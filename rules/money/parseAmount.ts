@@ -13,8 +13,8 @@ interface NumberParts {
 
 /** Captures the prefix, the number and the suffix. A dot after a letter ("Rs.") belongs to the prefix. */
 const AMOUNT_PATTERN = /^((?:\p{L}\.|[^\d.,])*)([.,]?\d(?:[\d.,' ]*\d)?[.,]?)(\D*)$/u;
-/** A currency symbol with an optional region prefix ("US$"). The cent sign is a different unit. */
-const SYMBOL_PATTERN = /^[a-z]{0,3}(?!¢)\p{Sc}$/u;
+/** A currency symbol, or a regional dollar ("US$", but not "k$"). The cent sign is a different unit. */
+const SYMBOL_PATTERN = /^((?!¢)\p{Sc}|([acrs]|[a-z]{2})\$)$/u;
 /** Signs written in letters, beyond the one that the device's locale uses. */
 const LETTER_SIGNS = ['원', '円', '元', 'kr', 'zł', 'kč', 'ft', 'fr', 'rs', 'rp', 'rm', 'r'];
 /** Plain digits, groups of three, or Indian grouping (1,20,000), with one separator throughout. */

@@ -6,7 +6,7 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 function findChromium(): string {
   const candidates = (process.env.PATH ?? '')
     .split(delimiter)
-    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)));
+    .flatMap((directory: string) => EXECUTABLE_NAMES.map((name) => join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath)
     throw new Error(`None of ${EXECUTABLE_NAMES.join(', ')} is on PATH: set CHROMIUM_PATH`);
