@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit/math';
+
 import { BPM_RANGE } from '@/rules/records/limits';
 
 const MAX_TAP_COUNT = 4;
@@ -5,7 +7,7 @@ const TAP_TIMEOUT_MS = 2000;
 const MS_PER_MINUTE = 60_000;
 
 export function clampBpm(bpm: number): number {
-  return Math.min(BPM_RANGE.max, Math.max(BPM_RANGE.min, Math.round(bpm)));
+  return clamp(Math.round(bpm), BPM_RANGE.min, BPM_RANGE.max);
 }
 
 /** Keeps the last `MAX_TAP_COUNT` tap times (ms), and starts over after a gap of `TAP_TIMEOUT_MS`. */

@@ -1,6 +1,7 @@
+import { median } from 'es-toolkit/math';
+
 import { A4_RANGE } from '@/rules/records/limits';
 
-import { computeMedian } from './averages';
 import type { PitchFrame } from './frames';
 import { measureCents, STANDARD_A4_HZ } from './notes';
 
@@ -22,7 +23,7 @@ export function measureA4(frames: readonly PitchFrame[]): A4Measurement | null {
   if (frequencies.length < CALIBRATION_FRAME_COUNT) return null;
   if (measureCents(Math.max(...frequencies), Math.min(...frequencies)) > MAX_SPREAD_CENTS) return null;
 
-  const frequency = computeMedian(frequencies);
+  const frequency = median(frequencies);
   const octaveDistance = Math.round(Math.log2(frequency / STANDARD_A4_HZ));
   const a4Hz = Math.round(frequency / 2 ** octaveDistance);
   const isInRange =

@@ -1,4 +1,5 @@
-import { computeMean, computeMedian } from './averages';
+import { mean, median } from 'es-toolkit/math';
+
 import { FRAMES_PER_SECOND, type PitchFrame } from './frames';
 import { measureCents } from './notes';
 
@@ -24,12 +25,12 @@ export const EMPTY_NOTE_LOG: NoteLog = { heldFrequencies: [], run: [] };
 /** Successive frames fall on opposite sides of a vibrato, so each is first averaged with the next. */
 function computeMedianPitch(run: readonly number[]): number {
   if (run.length === 1) return run[0];
-  return computeMedian(run.slice(1).map((frequency, index) => Math.sqrt(frequency * run[index])));
+  return median(run.slice(1).map((frequency, index) => Math.sqrt(frequency * run[index])));
 }
 
 function isSlide(deviations: readonly number[]): boolean {
   const halfLength = Math.floor(deviations.length / 2);
-  const drift = computeMean(deviations.slice(-halfLength)) - computeMean(deviations.slice(0, halfLength));
+  const drift = mean(deviations.slice(-halfLength)) - mean(deviations.slice(0, halfLength));
   const seconds = (deviations.length - halfLength) / FRAMES_PER_SECOND;
   return Math.abs(drift) > Math.max(MAX_DRIFT_CENTS, MAX_DRIFT_CENTS_PER_SECOND * seconds);
 }
@@ -37,18 +38,18 @@ function isSlide(deviations: readonly number[]): boolean {
 /** The median frequency of `run` if it is a held note, else null. */
 function measureHeldNote(run: readonly number[]): number | null {
   if (run.length < MIN_FRAME_COUNT) return null;
-  const median = computeMedianPitch(run);
+  const medianPitch = computeMedianPitch(run);
   const deviations = run
-    .map((frequency) => measureCents(frequency, median))
+    .map((frequency) => measureCents(frequency, medianPitch))
     .filter((cents) => Math.abs(cents) < OUTLIER_CENTS);
   const isStable = deviations.length >= Math.max(MIN_FRAME_COUNT, MIN_INLIER_RATIO * run.length);
-  return isStable && !isSlide(deviations) ? median : null;
+  return isStable && !isSlide(deviations) ? medianPitch : null;
 }
 
 function isNoteChange(run: readonly number[], nextFrequencies: readonly number[]): boolean {
   if (run.length === 0) return false;
-  const median = computeMedianPitch(run);
-  const deviations = nextFrequencies.map((frequency) => measureCents(frequency, median));
+  const medianPitch = computeMedianPitch(run);
+  const deviations = nextFrequencies.map((frequency) => measureCents(frequency, medianPitch));
   return Math.min(...deviations) > NOTE_CHANGE_CENTS || Math.max(...deviations) < -NOTE_CHANGE_CENTS;
 }
 

@@ -13,6 +13,8 @@ export interface NoteName {
   octave: number;
 }
 
+export const TRANSPOSITION_NAMES: Record<Transposition, string> = { C: 'C', Bb: 'B♭', Eb: 'E♭', F: 'F' };
+
 const STEP_NAMES: Record<NoteNaming, readonly string[]> = {
   letters: ['C', 'D', 'E', 'F', 'G', 'A', 'B'],
   solfege: ['Do', 'Re', 'Mi', 'Fa', 'Sol', 'La', 'Si'],

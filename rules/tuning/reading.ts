@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit/math';
+
 import { findNearestNote, measureCents, type Target } from './notes';
 
 export type Verdict = 'flat' | 'inTune' | 'sharp';
@@ -25,7 +27,7 @@ const IN_TUNE_RELEASE_CENTS = 4;
 const TARGET_HYSTERESIS_CENTS = 6;
 
 export function clampToScale(cents: number): number {
-  return Math.min(SCALE_CENTS, Math.max(-SCALE_CENTS, cents));
+  return clamp(cents, -SCALE_CENTS, SCALE_CENTS);
 }
 
 /** Compares whole cents, so that the verdict agrees with the displayed figure. */

@@ -1,4 +1,6 @@
-import { computeMedian } from './averages';
+import { groupBy } from 'es-toolkit/array';
+import { median } from 'es-toolkit/math';
+
 import { describeDeviation } from './descriptions';
 import { formatNote, type NamingSettings } from './names';
 import type { Note } from './notes';
@@ -21,17 +23,15 @@ function getSeverity({ verdict, cents }: SummaryRow): number {
  * gets two rows, because their average would pass for in tune.
  */
 export function summarizeIntonation(heldFrequencies: readonly number[], a4Hz: number): SummaryRow[] {
-  const groups = new Map<string, Reading[]>();
-  for (const frequency of heldFrequencies) {
-    const reading = computeReading(frequency, { a4Hz, strings: [] });
-    const key = `${reading.target.note} ${reading.verdict}`;
-    groups.set(key, [...(groups.get(key) ?? []), reading]);
-  }
-  return [...groups.values()]
+  const groups = groupBy(
+    heldFrequencies.map((frequency) => computeReading(frequency, { a4Hz, strings: [] })),
+    ({ target, verdict }) => `${target.note} ${verdict}`,
+  );
+  return Object.values(groups)
     .map((readings) => ({
       note: readings[0].target.note,
       verdict: readings[0].verdict,
-      cents: computeMedian(readings.map((reading) => reading.cents)),
+      cents: median(readings.map((reading) => reading.cents)),
       count: readings.length,
     }))
     .sort((a, b) => getSeverity(b) - getSeverity(a) || a.note - b.note);
