@@ -1,4 +1,6 @@
+import { getActiveTransposition, type NamingSettings, TRANSPOSITION_NAMES } from './names';
 import { CENTS_PER_SEMITONE } from './notes';
+import { getPureFifthsRoot, type PresetSettings } from './presets';
 import type { Verdict } from './reading';
 
 interface Interval {
@@ -29,6 +31,13 @@ export function describeDeviation(cents: number): string {
 
 export function formatFrequency(frequency: number): string {
   return `${frequency.toFixed(1)} Hz`;
+}
+
+/** Names the remembered setting, if any, that makes a reading differ from a plain tuner's. */
+export function describeTuningMode(settings: NamingSettings & PresetSettings): string | null {
+  if (getPureFifthsRoot(settings) !== undefined) return 'Pure fifths';
+  const transposition = getActiveTransposition(settings);
+  return transposition === 'C' ? null : `Written in ${TRANSPOSITION_NAMES[transposition]}`;
 }
 
 /** For a string, it includes which way to turn the peg. */

@@ -26,11 +26,17 @@ export const PRESETS: Record<TunerPreset, Preset> = {
 const PURE_FIFTH_RATIO = 3 / 2;
 const SEMITONES_PER_FIFTH = 7;
 
-export function getStringTargets({ a4Hz, tunerPreset, pureFifths }: PresetSettings): Target[] {
-  const { strings, fifthsRoot } = PRESETS[tunerPreset];
-  if (!pureFifths || fifthsRoot === undefined) return strings.map((note) => getTemperedTarget(note, a4Hz));
+/** The string that the others are tuned from, or undefined when all are tempered. */
+export function getPureFifthsRoot({ tunerPreset, pureFifths }: PresetSettings): Note | undefined {
+  return pureFifths ? PRESETS[tunerPreset].fifthsRoot : undefined;
+}
 
-  const rootFrequency = getNoteFrequency(fifthsRoot, a4Hz);
+export function getStringTargets(settings: PresetSettings): Target[] {
+  const { strings } = PRESETS[settings.tunerPreset];
+  const fifthsRoot = getPureFifthsRoot(settings);
+  if (fifthsRoot === undefined) return strings.map((note) => getTemperedTarget(note, settings.a4Hz));
+
+  const rootFrequency = getNoteFrequency(fifthsRoot, settings.a4Hz);
   return strings.map((note) => ({
     note,
     frequency: rootFrequency * PURE_FIFTH_RATIO ** ((note - fifthsRoot) / SEMITONES_PER_FIFTH),

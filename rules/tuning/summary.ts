@@ -4,7 +4,7 @@ import { median } from 'es-toolkit/math';
 import { describeDeviation } from './descriptions';
 import { formatNote, type NamingSettings } from './names';
 import type { Note } from './notes';
-import { computeReading, type Reading, type Verdict } from './reading';
+import { computeReading, type Verdict } from './reading';
 
 export interface SummaryRow {
   note: Note;

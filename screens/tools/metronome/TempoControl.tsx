@@ -44,7 +44,7 @@ export function TempoControl({ bpm, onChange }: TempoControlProps): ReactNode {
           style={styles.step}
           onPress={() => onChange(bpm - 1)}
         />
-        <View accessible role="status" style={styles.tempo}>
+        <View accessible style={styles.tempo}>
           <Text variant="figure" maxFontSizeMultiplier={1} style={styles.figure}>
             {displayedBpm}
           </Text>

@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Path, Svg } from 'react-native-svg';
 
+import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { clampToScale, IN_TUNE_CENTS, SCALE_CENTS } from '@/rules/tuning/reading';
@@ -84,6 +85,13 @@ export function Dial({ cents, color, scale, label, children }: DialProps): React
       <Animated.View style={[styles.pivot, { height: size.width }, rotationStyle]}>
         <View style={[styles.needle, { height: 50 * scale, backgroundColor: colors[color] }]} />
       </Animated.View>
+      <View style={styles.limits}>
+        {[`−${SCALE_CENTS}`, `+${SCALE_CENTS}`].map((limit) => (
+          <Text key={limit} variant="badge" color="secondary" allowFontScaling={false}>
+            {limit}
+          </Text>
+        ))}
+      </View>
       <View style={styles.center}>{children}</View>
     </View>
   );
@@ -93,5 +101,13 @@ const styles = StyleSheet.create({
   dial: { alignItems: 'center', overflow: 'hidden' },
   pivot: { position: 'absolute', top: 0 },
   needle: { width: 7, borderRadius: 4 },
-  center: { position: 'absolute', bottom: 0 },
+  limits: {
+    position: 'absolute',
+    left: 6,
+    right: 6,
+    bottom: 0,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
+  center: { position: 'absolute', bottom: '3%' },
 });

@@ -26,10 +26,10 @@ export function NoteDisplay({ name, color, scale }: NoteDisplayProps): ReactNode
       <Text {...textProps} style={{ fontSize, lineHeight: 1.2 * fontSize }}>
         {name.step}
       </Text>
-      <View style={[styles.suffixes, { width: 0.3 * fontSize }]}>
+      <View style={[styles.suffixes, { minWidth: 0.3 * fontSize }]}>
         <Text
           {...textProps}
-          style={{ fontSize: 0.44 * fontSize, lineHeight: suffixHeight, height: suffixHeight }}
+          style={{ fontSize: 0.4 * fontSize, lineHeight: suffixHeight, height: suffixHeight }}
         >
           {name.accidental}
         </Text>

@@ -37,7 +37,7 @@ export function PitchStepper({
         disabled={value <= range.min}
         onPress={() => changeBy(-step)}
       />
-      <View accessible role="status" aria-live="polite" style={styles.value}>
+      <View accessible aria-live="polite" style={styles.value}>
         <Text variant="figure" maxFontSizeMultiplier={1.4} style={styles.text}>
           {title}
         </Text>

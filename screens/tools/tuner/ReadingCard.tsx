@@ -8,7 +8,13 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { useSettings } from '@/hooks/useAppStore';
 import { useColors } from '@/hooks/useColors';
-import { describeVerdict, formatDeviation, formatFrequency } from '@/rules/tuning/descriptions';
+import { useIsCompact } from '@/hooks/useIsCompact';
+import {
+  describeTuningMode,
+  describeVerdict,
+  formatDeviation,
+  formatFrequency,
+} from '@/rules/tuning/descriptions';
 import { formatSpokenNote, getNoteName } from '@/rules/tuning/names';
 import type { Reading, Verdict } from '@/rules/tuning/reading';
 
@@ -23,7 +29,7 @@ const VERDICT_ICONS: Record<Verdict, IconName> = {
   inTune: 'checkmark',
   sharp: 'arrow-down',
 };
-const MAX_DIAL_HEIGHT_RATIO = 0.27;
+const MAX_DIAL_HEIGHT_RATIO = 0.28;
 
 function useDialScale(): number {
   const { width, height } = useWindowDimensions();
@@ -50,6 +56,7 @@ export function ReadingCard({ reading, isStale }: { reading: Reading | null; isS
   const colors = useColors();
   const settings = useSettings();
   const scale = useDialScale();
+  const isCompact = useIsCompact();
   const verdict = reading && !isStale ? reading.verdict : null;
 
   return (
@@ -77,13 +84,21 @@ export function ReadingCard({ reading, isStale }: { reading: Reading | null; isS
           )}
         </Dial>
       </View>
+      <Text variant="badge" color="secondary" maxFontSizeMultiplier={1.2} style={styles.mode}>
+        {describeTuningMode(settings)}
+      </Text>
       <VerdictBanner verdict={verdict} />
-      <SplitRow>
-        <Text variant="number" color={isStale ? 'secondary' : 'text'} style={styles.figure}>
-          {reading ? formatDeviation(reading.cents) : '– cents'}
+      <SplitRow style={isCompact && styles.stackedFigures}>
+        <Text
+          variant="number"
+          color={isStale ? 'secondary' : 'text'}
+          maxFontSizeMultiplier={1.6}
+          style={styles.figure}
+        >
+          {reading ? formatDeviation(reading.cents) : '— cents'}
         </Text>
-        <Text variant="number" color="secondary" style={styles.figure}>
-          {reading ? formatFrequency(reading.frequency) : '– Hz'}
+        <Text variant="number" color="secondary" maxFontSizeMultiplier={1.6} style={styles.figure}>
+          {reading ? formatFrequency(reading.frequency) : '— Hz'}
         </Text>
       </SplitRow>
     </Card>
@@ -93,6 +108,7 @@ export function ReadingCard({ reading, isStale }: { reading: Reading | null; isS
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
   dial: { alignItems: 'center' },
+  mode: { position: 'absolute', top: SPACING.sm, left: SPACING.md },
   prompt: { alignItems: 'center', gap: SPACING.xs },
   banner: {
     flexDirection: 'row',
@@ -102,5 +118,7 @@ const styles = StyleSheet.create({
     minHeight: 48,
     borderRadius: RADIUS.sheet,
   },
+  // Wrapping would depend on the figures, and make the layout jump as they change.
+  stackedFigures: { flexDirection: 'column', alignContent: 'center' },
   figure: { fontSize: 18 },
 });

@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useSettings } from '@/hooks/useAppStore';
 import { useColors } from '@/hooks/useColors';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { formatNote, formatSpokenNote } from '@/rules/tuning/names';
 import type { Note } from '@/rules/tuning/notes';
 
@@ -21,6 +22,7 @@ interface StringRowProps {
 export function StringRow({ notes, detectedNote, lockedNote, onLock }: StringRowProps): ReactNode {
   const colors = useColors();
   const settings = useSettings();
+  const isCompact = useIsCompact();
   const idleStyle = { backgroundColor: colors.card, borderColor: colors.border };
   const detectedStyle = { backgroundColor: colors.accentTint, borderColor: colors.accent };
   const lockedStyle = { backgroundColor: colors.accentFill, borderColor: colors.accentFill };
@@ -39,6 +41,7 @@ export function StringRow({ notes, detectedNote, lockedNote, onLock }: StringRow
               onPress={() => onLock(isLocked ? null : note)}
               style={[
                 styles.string,
+                isCompact && styles.largeTextString,
                 idleStyle,
                 note === detectedNote && detectedStyle,
                 isLocked && lockedStyle,
@@ -70,6 +73,7 @@ const styles = StyleSheet.create({
   // Six touch targets and these gaps fit a 320 pt screen.
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
   string: { flexGrow: 1, alignItems: 'center', minHeight: 48, borderWidth: 1, borderRadius: RADIUS.input },
+  largeTextString: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   lock: { position: 'absolute', top: 3, right: SPACING.xs },
   hint: { textAlign: 'center' },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { Field } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { ReferenceTone } from '@/hooks/tuner/useReferenceTone';
@@ -15,9 +15,11 @@ import { PRESETS } from '@/rules/tuning/presets';
 import { ChoiceGrid, type GridChoice } from './ChoiceGrid';
 import { PitchStepper } from './PitchStepper';
 
+const COLUMN_COUNT = 4;
+
 export function ToneSheet({ tone, onClose }: { tone: ReferenceTone; onClose: () => void }): ReactNode {
   const settings = useSettings();
-  const preset = PRESETS[settings.tunerPreset];
+  const { name, strings } = PRESETS[settings.tunerPreset];
 
   function createNoteChoice(note: Note): GridChoice<Note> {
     return {
@@ -41,8 +43,8 @@ export function ToneSheet({ tone, onClose }: { tone: ReferenceTone; onClose: () 
   return (
     <Sheet title="Reference tone" onClose={closeSheet}>
       <PitchStepper
-        title={formatNote(tone.note, settings)}
-        caption={`Octave ${getNoteName(tone.note, settings).octave} · ${formatFrequency(tone.frequency)}`}
+        title={`Octave ${getNoteName(tone.note, settings).octave}`}
+        caption={`${formatNote(tone.note, settings)} · ${formatFrequency(tone.frequency)}`}
         stepName="Octave"
         step={SEMITONES_PER_OCTAVE}
         range={NOTE_RANGE}
@@ -51,18 +53,21 @@ export function ToneSheet({ tone, onClose }: { tone: ReferenceTone; onClose: () 
       />
       <ChoiceGrid
         label="Note"
-        columnCount={4}
+        columnCount={COLUMN_COUNT}
         choices={listOctaveNotes(tone.note, settings).map(createNoteChoice)}
         value={tone.note}
         onChange={playNote}
       />
-      {preset.strings.length > 0 && (
-        <ChoiceChips
-          label={`${preset.name} strings`}
-          choices={preset.strings.map(createNoteChoice)}
-          value={tone.note}
-          onChange={playNote}
-        />
+      {strings.length > 0 && (
+        <Field label={`${name} strings`}>
+          <ChoiceGrid
+            label={`${name} strings`}
+            columnCount={strings.length > COLUMN_COUNT ? strings.length / 2 : COLUMN_COUNT}
+            choices={strings.map(createNoteChoice)}
+            value={tone.note}
+            onChange={playNote}
+          />
+        </Field>
       )}
       <Button
         label={tone.isPlaying ? 'Stop' : 'Play'}

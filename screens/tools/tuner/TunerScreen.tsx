@@ -16,6 +16,7 @@ import { PitchTrace } from './PitchTrace';
 import { ReadingCard } from './ReadingCard';
 import { StringRow } from './StringRow';
 import { SummaryCard } from './SummaryCard';
+import { SummaryFooter } from './SummaryFooter';
 import { ToneSheet } from './ToneSheet';
 import { type TunerSheet, TunerToolbar } from './TunerToolbar';
 
@@ -30,6 +31,7 @@ export function TunerScreen({ onAddSummary }: TunerScreenProps): ReactNode {
   const { input, trace, tone, calibration, summary } = useTuner(tuning);
   const [sheet, setSheet] = useState<TunerSheet | null>(null);
   const detectedNote = trace.lastReading && !trace.isStale ? trace.lastReading.target.note : null;
+  const hasMicrophone = input.failure === null;
   const closeSheet = (): void => setSheet(null);
 
   function openSheet(name: TunerSheet): void {
@@ -49,26 +51,27 @@ export function TunerScreen({ onAddSummary }: TunerScreenProps): ReactNode {
         {input.failure ? (
           <MicrophoneMessage failure={input.failure} onRetry={input.retry} />
         ) : (
-          <>
-            <ReadingCard reading={trace.lastReading} isStale={trace.isStale} />
-            {strings.length > 0 && (
-              <StringRow
-                notes={strings}
-                detectedNote={detectedNote}
-                lockedNote={lockedNote}
-                onLock={lockString}
-              />
-            )}
-            <PitchTrace segments={trace.segments} />
-          </>
+          <ReadingCard reading={trace.lastReading} isStale={trace.isStale} />
         )}
-        {onAddSummary && <SummaryCard summary={summary} onAdd={onAddSummary} />}
+        {hasMicrophone && strings.length > 0 && (
+          <StringRow
+            notes={strings}
+            detectedNote={detectedNote}
+            lockedNote={lockedNote}
+            onLock={lockString}
+          />
+        )}
+        {summary.status !== 'idle' && <SummaryCard summary={summary} />}
+        {hasMicrophone && <PitchTrace segments={trace.segments} />}
       </ScreenScrollView>
+      {onAddSummary && (hasMicrophone || summary.rows.length > 0) && (
+        <SummaryFooter summary={summary} onAdd={onAddSummary} />
+      )}
       {sheet === 'instrument' && <InstrumentSheet onClose={closeSheet} />}
       {sheet === 'names' && <NamesSheet onClose={closeSheet} />}
       {sheet === 'tone' && <ToneSheet tone={tone} onClose={closeSheet} />}
       {sheet === 'concertPitch' && (
-        <ConcertPitchSheet calibration={calibration} hasMicrophone={!input.failure} onClose={closeSheet} />
+        <ConcertPitchSheet calibration={calibration} hasMicrophone={hasMicrophone} onClose={closeSheet} />
       )}
     </Screen>
   );
