@@ -35,7 +35,7 @@ const DEVICE_TYPES_ONLY = {
 const NO_FRAMEWORK = { regex: '^(@?react|@?expo|zustand)', message: 'rules/ is pure TypeScript.' };
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'build', '**/.expo', 'android', 'ios', 'test-results'] },
+  { ignores: ['**/dist', 'build', '**/.expo', 'android', 'ios', 'test-results'] },
   expoConfig,
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {

@@ -23,12 +23,19 @@ function defineNodeProject(timeZone, testMatch) {
   };
 }
 
+/** Packages that resolve to ES modules under React Native's export conditions. */
+const ES_MODULE_PACKAGES = ['country-to-currency', 'react-error-boundary'];
+
 function definePhoneProject(platform) {
+  const [packagesPattern, ...otherPatterns] = require(
+    `jest-expo/${platform}/jest-preset`,
+  ).transformIgnorePatterns;
   return {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{device,hooks,components,screens}/**/*.test.{ts,tsx}'],
+    transformIgnorePatterns: [`${packagesPattern}(?!${ES_MODULE_PACKAGES.join('|')})`, ...otherPatterns],
     setupFilesAfterEnv: ['<rootDir>/test/jest/setupNative.ts'],
   };
 }

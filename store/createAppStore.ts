@@ -100,6 +100,7 @@ export function createAppStore({ storage, locale, createId, readClock }: StoreDe
         const studio = applyChange(imported, topUpLessons()(imported, createContext()));
         await target.saveSnapshot(toSnapshot(studio));
         store.setState({ studio, damagedParts: [] });
+        actions.showToast('Backup imported');
       }),
 
     async syncClock() {

@@ -1,11 +1,10 @@
 import type { CSSProperties, ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 
-import { TYPOGRAPHY } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { INPUT_YEAR_RANGE } from '@/rules/records/limits';
 
-import { type DateTimeFieldProps, Field, useInputBoxStyle } from './Field';
+import { type DateTimeFieldProps, Field, INPUT_FONT_SIZE, useInputBoxStyle } from './Field';
 
 export function DateTimeField({ mode, value, onChange, label, hint, error }: DateTimeFieldProps): ReactNode {
   const colors = useColors();
@@ -30,7 +29,7 @@ export function DateTimeField({ mode, value, onChange, label, hint, error }: Dat
 }
 
 const inputStyle: CSSProperties = {
-  ...TYPOGRAPHY.input,
+  fontSize: INPUT_FONT_SIZE,
   flexGrow: 1,
   width: '100%',
   padding: 0,

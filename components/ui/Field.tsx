@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { RADIUS, SPACING } from '@/constants/theme';
+import { BROWSER_FONT_SCALE } from '@/constants/browserFontScale';
+import { RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 
 import { Text } from './Text';
+
+export const INPUT_FONT_SIZE = TYPOGRAPHY.input.fontSize * BROWSER_FONT_SCALE;
 
 export interface FieldLabels {
   label: string;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { SIZE, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { SIZE, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 
-import { type FieldProps, useInputBoxStyle } from './Field';
+import { type FieldProps, INPUT_FONT_SIZE, useInputBoxStyle } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -38,5 +38,5 @@ export function SearchField({
 
 const styles = StyleSheet.create({
   box: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingRight: 0 },
-  input: { ...TYPOGRAPHY.input, flex: 1, minWidth: 0, minHeight: SIZE.touchTarget },
+  input: { fontSize: INPUT_FONT_SIZE, flex: 1, minWidth: 0, minHeight: SIZE.touchTarget },
 });

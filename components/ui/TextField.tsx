@@ -1,10 +1,10 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 
-import { Field, type FieldProps, useInputBoxStyle } from './Field';
+import { Field, type FieldProps, INPUT_FONT_SIZE, useInputBoxStyle } from './Field';
 
 export interface TextFieldProps extends FieldProps<string>, Omit<TextInputProps, 'value' | 'onChange'> {
   inputRef?: Ref<TextInput>;
@@ -38,6 +38,6 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  input: { ...TYPOGRAPHY.input, paddingVertical: SPACING.md },
+  input: { fontSize: INPUT_FONT_SIZE, paddingVertical: SPACING.md },
   multiline: { minHeight: 88, textAlignVertical: 'top' },
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
@@ -18,9 +18,9 @@ function renderStudent({ item }: { item: Student }): ReactElement {
   return <StudentRow student={item} />;
 }
 
-function NoStudents({ filter, isSearching }: { filter: StudentFilter; isSearching: boolean }): ReactNode {
+function NoStudents({ filter, isFilteredOut }: { filter: StudentFilter; isFilteredOut: boolean }): ReactNode {
   const navigation = useNavigation();
-  if (isSearching) {
+  if (isFilteredOut) {
     return (
       <EmptyState
         icon="search"
@@ -54,7 +54,10 @@ export function StudentsScreen(): ReactNode {
   const students = useAppStore((state) => state.studio.students);
   const [filter, setFilter] = useState<StudentFilter>('active');
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
+  const matches = {
+    active: searchStudents(listStudents(students, 'active'), query),
+    archived: searchStudents(listStudents(students, 'archived'), query),
+  };
 
   return (
     <Screen
@@ -74,21 +77,23 @@ export function StudentsScreen(): ReactNode {
         <SearchField label="Search students" value={query} onChange={setQuery} />
       </ScreenToolbar>
       <ScreenList
-        data={searchStudents(listStudents(students, filter), deferredQuery)}
+        data={matches[filter]}
         renderItem={renderStudent}
         header={
           <ChoiceChips
             isLabelHidden
             label="Show"
             choices={[
-              { value: 'active', label: `Active · ${listStudents(students, 'active').length}` },
-              { value: 'archived', label: `Archived · ${listStudents(students, 'archived').length}` },
+              { value: 'active', label: `Active · ${matches.active.length}` },
+              { value: 'archived', label: `Archived · ${matches.archived.length}` },
             ]}
             value={filter}
             onChange={setFilter}
           />
         }
-        ListEmptyComponent={<NoStudents filter={filter} isSearching={deferredQuery.trim() !== ''} />}
+        ListEmptyComponent={
+          <NoStudents filter={filter} isFilteredOut={listStudents(students, filter).length > 0} />
+        }
       />
     </Screen>
   );
