@@ -37,8 +37,9 @@ export function useTuner(tuning: Tuning): Tuner {
     onFrame: (frame) => {
       setHistory((current) => appendFrame(current, frame));
       calibration.addFrame(frame);
-      // The piano's A is not one of the pupil's notes.
-      summary.addFrame(calibration.isListening ? null : frame);
+      // The piano's A, which rings on after it is measured, is not one of the pupil's notes.
+      const isCalibrating = calibration.isListening || calibration.measurement !== null;
+      summary.addFrame(isCalibrating ? null : frame);
     },
     onStop: () => {
       setHistory((current) => createHistory(current.lastFrequency));

@@ -1,5 +1,6 @@
 import type { Microphone, MicrophoneFailure, MicrophoneListener } from '@/device/microphone/types';
-import type { InputBuffer } from '@/rules/audio/types';
+import { convertToFloat, OUTPUT_SAMPLE_RATE } from '@/rules/audio/pcm';
+import { renderToneLoop } from '@/rules/tuning/referenceTone';
 
 export interface FakeMicrophone extends Microphone {
   /** While set, `start` reports this failure and captures nothing. */
@@ -7,7 +8,8 @@ export interface FakeMicrophone extends Microphone {
   permissionRequestCount: number;
   openSettingsCount: number;
   isCapturing(): boolean;
-  emitBuffer(buffer: InputBuffer): void;
+  /** Delivers a tone, or silence if `frequency` is null, as one buffer. */
+  emitTone(frequency: number | null, seconds: number): void;
   emitFailure(failure: MicrophoneFailure): void;
 }
 
@@ -29,7 +31,14 @@ export function createFakeMicrophone(): FakeMicrophone {
       microphone.openSettingsCount++;
     },
     isCapturing: () => listeners.size > 0,
-    emitBuffer: (buffer) => listeners.forEach((listener) => listener.onBuffer(buffer)),
+    emitTone(frequency, seconds) {
+      const length = Math.round(seconds * OUTPUT_SAMPLE_RATE);
+      const samples =
+        frequency === null
+          ? new Float32Array(length)
+          : convertToFloat(renderToneLoop(frequency).subarray(0, length));
+      listeners.forEach((listener) => listener.onBuffer({ samples, sampleRate: OUTPUT_SAMPLE_RATE }));
+    },
     emitFailure: (failure) => listeners.forEach((listener) => listener.onFailure(failure)),
   };
   return microphone;

@@ -82,7 +82,7 @@ export function Dial({ cents, color, scale, label, children }: DialProps): React
         <AnimatedPath d={SHARP_PATH} {...deviationStroke} animatedProps={sharpProps} />
         <Path d={BAND_PATH} stroke={colors.accentFill} strokeWidth={22} />
       </Svg>
-      <Animated.View style={[styles.pivot, { height: size.width }, rotationStyle]}>
+      <Animated.View testID="needle" style={[styles.pivot, { height: size.width }, rotationStyle]}>
         <View style={[styles.needle, { height: 50 * scale, backgroundColor: colors[color] }]} />
       </Animated.View>
       <View style={styles.limits}>
