@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { RADIUS, SPACING } from '@/constants/theme';
+import { type ColorName, RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 
 import { Field, type FieldProps } from './Field';
@@ -15,25 +15,27 @@ export interface Choice<Value> {
   accessibleLabel?: string;
 }
 
-interface ChoiceChipsProps<Value> extends FieldProps<Value> {
+interface RadioGroupProps<Value> extends FieldProps<Value> {
   choices: readonly Choice<Value>[];
-  /** Keeps `label` as the group's accessible name only. */
-  isLabelHidden?: boolean;
 }
 
-export function ChoiceChips<Value extends string | number>({
+interface RadioAppearance {
+  groupStyle: StyleProp<ViewStyle>;
+  getRadioStyle: (isSelected: boolean) => StyleProp<ViewStyle>;
+  selectedTextColor: ColorName;
+}
+
+function RadioGroup<Value extends string | number>({
+  label,
   choices,
   value,
   onChange,
-  isLabelHidden,
-  ...labels
-}: ChoiceChipsProps<Value>): ReactNode {
-  const colors = useColors();
-  const selectedStyle = { backgroundColor: colors.accentFill, borderColor: colors.accentFill };
-  const unselectedStyle = { backgroundColor: colors.card, borderColor: colors.border };
-
-  const group = (
-    <View role="radiogroup" aria-label={labels.label} style={styles.group}>
+  groupStyle,
+  getRadioStyle,
+  selectedTextColor,
+}: RadioGroupProps<Value> & RadioAppearance): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={label} style={groupStyle}>
       {choices.map((choice) => {
         const isSelected = choice.value === value;
         return (
@@ -43,9 +45,9 @@ export function ChoiceChips<Value extends string | number>({
             aria-checked={isSelected}
             aria-label={choice.accessibleLabel}
             onPress={() => onChange(choice.value)}
-            style={[styles.chip, isSelected ? selectedStyle : unselectedStyle]}
+            style={[styles.radio, getRadioStyle(isSelected)]}
           >
-            <Text variant="label" color={isSelected ? 'onAccentFill' : 'secondary'}>
+            <Text variant="label" color={isSelected ? selectedTextColor : 'secondary'}>
               {choice.label}
             </Text>
           </Touchable>
@@ -53,7 +55,47 @@ export function ChoiceChips<Value extends string | number>({
       })}
     </View>
   );
-  return isLabelHidden ? group : <Field {...labels}>{group}</Field>;
+}
+
+/** A form field with one chip for each choice. `isTwoColumn` puts at most two chips on a row. */
+export function ChoiceChips<Value extends string | number>({
+  isTwoColumn,
+  ...props
+}: RadioGroupProps<Value> & { isTwoColumn?: boolean }): ReactNode {
+  const colors = useColors();
+  const selectedStyle = { backgroundColor: colors.accentFill, borderColor: colors.accentFill };
+  const unselectedStyle = { backgroundColor: colors.card, borderColor: colors.border };
+  return (
+    <Field label={props.label} hint={props.hint} error={props.error}>
+      <RadioGroup
+        {...props}
+        groupStyle={styles.chips}
+        getRadioStyle={(isSelected) => [
+          styles.chip,
+          isTwoColumn && styles.wideChip,
+          isSelected ? selectedStyle : unselectedStyle,
+        ]}
+        selectedTextColor="onAccentFill"
+      />
+    </Field>
+  );
+}
+
+/** Switches between views of a screen. `label` is its accessible name only. */
+export function SegmentedControl<Value extends string>(props: RadioGroupProps<Value>): ReactNode {
+  const colors = useColors();
+  return (
+    <RadioGroup
+      {...props}
+      groupStyle={[styles.segments, { backgroundColor: colors.panel }]}
+      getRadioStyle={(isSelected) => [
+        styles.segment,
+        { borderColor: colors.panel },
+        isSelected && { backgroundColor: colors.text },
+      ]}
+      selectedTextColor="page"
+    />
+  );
 }
 
 /** Builds choices from a map of labels, in its key order. */
@@ -62,14 +104,10 @@ export function toChoices<Value extends string>(labels: Record<Value, string>): 
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  chip: {
-    flexGrow: 1,
-    alignItems: 'center',
-    maxWidth: '100%',
-    borderWidth: 1,
-    borderRadius: RADIUS.chip,
-    paddingHorizontal: 6,
-    paddingVertical: SPACING.xs,
-  },
+  radio: { flexGrow: 1, alignItems: 'center', maxWidth: '100%', paddingHorizontal: 6 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  chip: { borderWidth: 1, borderRadius: RADIUS.chip, paddingVertical: SPACING.xs },
+  wideChip: { minWidth: '45%' },
+  segments: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.card },
+  segment: { minWidth: '30%', borderWidth: 4, borderRadius: RADIUS.card, paddingHorizontal: 0 },
 });

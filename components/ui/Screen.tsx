@@ -81,6 +81,11 @@ const styles = StyleSheet.create({
   },
   rootHeader: { paddingLeft: SPACING.gutter },
   titles: { flex: 1, gap: 2 },
-  toolbar: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md, gap: SPACING.sm },
+  toolbar: {
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+    gap: SPACING.sm,
+  },
   content: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md, gap: SPACING.md },
 });

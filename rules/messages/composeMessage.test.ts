@@ -45,9 +45,9 @@ function composeText(kind, studentFields = {}, templates = []) {
 
 test.each([
   ['lessonReminder', 'Mina has a lesson on Friday 12 March at 16:00'],
-  ['feeDue', '80000 remains to be paid for Mina’s lessons in March 2027'],
+  ['feeDue', "80000 remains to be paid for Mina's lessons in March 2027"],
   ['lessonSummary', 'Monday 8 March.\n\nProgress: Clean shifts\n\nHomework: Page 12'],
-  ['eventReminder', 'Mina’s Grade 5 is on Tuesday 16 March (D-5)'],
+  ['eventReminder', "Mina's Grade 5 is on Tuesday 16 March (D-5)"],
 ])('%s is filled from the student’s records', (kind, expected) => {
   expect(composeText(kind)).toContain(expected);
 });

@@ -5,14 +5,15 @@ export type PlaceholderValues = Partial<Record<Placeholder, string>>;
 
 const PLACEHOLDER_PATTERN = /( ?)\{(student|parent|date|time|amount|event|dday)\}/g;
 
+/** Apostrophes are ASCII: a typographic one switches an SMS to UCS-2, which halves its capacity. */
 const DEFAULT_BODIES: Record<MessageKind, string> = {
   lessonReminder:
     'Hello {parent}, this is a reminder that {student} has a lesson on {date} at {time}. See you then!',
   feeDue:
-    'Hello {parent}, a friendly reminder that {amount} remains to be paid for {student}’s lessons in {date}. Thank you!',
-  lessonSummary: 'Hello {parent}, here is a summary of {student}’s lesson on {date}.',
+    "Hello {parent}, a friendly reminder that {amount} remains to be paid for {student}'s lessons in {date}. Thank you!",
+  lessonSummary: "Hello {parent}, here is a summary of {student}'s lesson on {date}.",
   eventReminder:
-    'Hello {parent}, a reminder that {student}’s {event} is on {date} ({dday}). Thank you for your support!',
+    "Hello {parent}, a reminder that {student}'s {event} is on {date} ({dday}). Thank you for your support!",
 };
 
 export function getTemplateBody(templates: readonly MessageTemplate[], kind: MessageKind): string {

@@ -3,13 +3,16 @@ import { type ReactNode, useState } from 'react';
 
 import { HideAmountsButton } from '@/components/HideAmountsButton';
 import { MonthSelector } from '@/components/MonthSelector';
-import { ChoiceChips, toChoices } from '@/components/ui/ChoiceChips';
+import { SegmentedControl, toChoices } from '@/components/ui/ChoiceChips';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen, ScreenToolbar } from '@/components/ui/Screen';
+import { Sheet } from '@/components/ui/Sheet';
 import { useToday } from '@/hooks/useAppStore';
 import { getMonth } from '@/rules/calendar/months';
 import type { Month } from '@/rules/calendar/types';
 import type { LedgerFilter, TabRoutes } from '@/screens/routes';
 
+import { IncomeChart } from './IncomeChart';
 import { MonthLedger, OutstandingLedger } from './LedgerLists';
 
 const FILTER_CHOICES = toChoices<LedgerFilter>({ all: 'All', outstanding: 'Outstanding' });
@@ -20,12 +23,22 @@ export function LedgerScreen({ route, navigation }: BottomTabScreenProps<TabRout
   // Undefined follows this month, also into the next one.
   const [pickedMonth, setPickedMonth] = useState<Month>();
   const month = pickedMonth ?? thisMonth;
+  // The chart also ends the month's list, which is a long scroll in a full studio.
+  const [isChartOpen, setIsChartOpen] = useState(false);
 
   return (
-    <Screen isTabRoot title="Ledger" headerActions={<HideAmountsButton />}>
+    <Screen
+      isTabRoot
+      title="Ledger"
+      headerActions={
+        <>
+          <IconButton icon="bar-chart-outline" label="Income chart" onPress={() => setIsChartOpen(true)} />
+          <HideAmountsButton />
+        </>
+      }
+    >
       <ScreenToolbar>
-        <ChoiceChips
-          isLabelHidden
+        <SegmentedControl
           label="Show"
           choices={FILTER_CHOICES}
           value={filter}
@@ -39,6 +52,11 @@ export function LedgerScreen({ route, navigation }: BottomTabScreenProps<TabRout
         )}
       </ScreenToolbar>
       {filter === 'all' ? <MonthLedger month={month} /> : <OutstandingLedger />}
+      {isChartOpen && (
+        <Sheet title="Income" onClose={() => setIsChartOpen(false)}>
+          <IncomeChart lastMonth={month} />
+        </Sheet>
+      )}
     </Screen>
   );
 }

@@ -74,7 +74,7 @@ export function LessonScreen({ route, navigation }: RootScreenProps<'Lesson'>): 
         onPress={() => saveThenOpen(() => navigation.navigate('StudentProfile', { studentId: student.id }))}
       />
       <FormField control={control} name="status">
-        {(field) => <ChoiceChips isLabelHidden label="Status" choices={STATUS_CHOICES} {...field} />}
+        {(field) => <ChoiceChips label="Status" choices={STATUS_CHOICES} {...field} />}
       </FormField>
       <PreviousHomework lesson={lesson} />
       {NOTE_FIELDS.map(({ name, label, hint }) => (

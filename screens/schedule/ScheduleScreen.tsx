@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MonthSelector } from '@/components/MonthSelector';
-import { ChoiceChips, toChoices } from '@/components/ui/ChoiceChips';
+import { SegmentedControl, toChoices } from '@/components/ui/ChoiceChips';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen, ScreenToolbar } from '@/components/ui/Screen';
 import { Stepper } from '@/components/ui/Stepper';
@@ -57,7 +57,7 @@ export function ScheduleScreen(): ReactNode {
       }
     >
       <ScreenToolbar>
-        <ChoiceChips isLabelHidden label="View" choices={VIEW_CHOICES} value={view} onChange={setView} />
+        <SegmentedControl label="View" choices={VIEW_CHOICES} value={view} onChange={setView} />
         {view === 'week' ? (
           <Stepper unit="week" onStep={(step) => selectDay(shiftDay(selectedDay, step * DAYS_PER_WEEK))}>
             <Text variant="strong" style={styles.weekRange}>

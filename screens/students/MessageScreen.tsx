@@ -100,6 +100,7 @@ export function MessageScreen({ route }: RootScreenProps<'Message'>): ReactNode 
         detail={[student.parentName, phone || 'No phone number saved'].filter(Boolean).join(' · ')}
       />
       <ChoiceChips
+        isTwoColumn
         label="Template"
         choices={TEMPLATE_CHOICES}
         value={draft.kind}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { SegmentedControl } from '@/components/ui/ChoiceChips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen, ScreenToolbar } from '@/components/ui/Screen';
@@ -80,8 +80,7 @@ export function StudentsScreen(): ReactNode {
         data={matches[filter]}
         renderItem={renderStudent}
         header={
-          <ChoiceChips
-            isLabelHidden
+          <SegmentedControl
             label="Show"
             choices={[
               { value: 'active', label: `Active · ${matches.active.length}` },

@@ -67,7 +67,7 @@ export function UnmarkedLessonsNotice(): ReactNode {
       kind="info"
       icon="time-outline"
       title={`${formatCount(lessonCount, 'past lesson')} not marked`}
-      message="Hourly lessons are billed once you mark them."
+      message="Mark hourly lessons to bill them."
       onPress={() => navigation.navigate('UnmarkedLessons')}
     />
   );

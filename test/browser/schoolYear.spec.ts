@@ -40,7 +40,7 @@ const STUDENTS = [
   ['Ivy', 'hourly', 5000, '01', 'Wednesday', '17:00', '60'],
   ['Jay', 'hourly', 4500, '01', 'Thursday', '17:00', '45'],
   ['Kim', 'hourly', 3333, '01', 'Saturday', '10:00', '50'],
-  ['Leo', 'hourly', 5550, '01', 'Sunday', '16:00', '30'],
+  ['Max', 'hourly', 5550, '01', 'Sunday', '16:00', '30'],
 ].map(([name, feeType, cents, billingDay, weekday, time, duration]) => ({
   name,
   isHourly: feeType === 'hourly',

@@ -110,6 +110,7 @@ export const TOURS = {
   async Ledger(page, inspect) {
     await getBanner(page).click();
     await inspect('Outstanding');
+    await visitSheet(page, inspect, 'Income chart');
     await visitScreen(page, inspect, findButton(page, 'Fee:'));
     await visitScreen(page, inspect, findButton(page, 'Message parent:'));
     await visitScreen(page, inspect, findButton(page, 'Adjust:'), () =>
@@ -128,7 +129,10 @@ export const TOURS = {
   async Settings(page, inspect) {
     await pressButton(page, 'Settings');
     await inspect('Settings');
-    await visitScreen(page, inspect, 'Currency', () => visitSheet(page, inspect, 'AED · UAE Dirham'));
+    await visitScreen(page, inspect, 'Currency', async () => {
+      await fillFields(page, { 'Search currencies': 'japan' });
+      await visitSheet(page, inspect, 'JPY · Yen');
+    });
     await visitScreen(page, inspect, 'Default lesson duration');
     await pickBackup(page, { buffer: Buffer.from(JSON.stringify(backupV1)) });
     await inspectSheet(page, inspect, 'Import');
