@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -33,6 +34,7 @@ export function Notice({
   children,
 }: NoticeProps): ReactNode {
   const colors = useColors();
+  const isCompact = useIsCompact();
   const { fill, border, text } = KINDS[kind];
   return (
     <Card
@@ -41,9 +43,9 @@ export function Notice({
       style={[styles.notice, { backgroundColor: colors[fill], borderColor: colors[border] }]}
     >
       <View style={styles.row}>
-        <Icon name={icon} color={text} />
+        {!isCompact && <Icon name={icon} color={text} />}
         <View style={styles.texts}>
-          <Text variant="number" color={text}>
+          <Text variant={isCompact ? 'label' : 'number'} color={text}>
             {title}
           </Text>
           {message ? (
@@ -52,7 +54,7 @@ export function Notice({
             </Text>
           ) : null}
         </View>
-        {onPress && <Icon name="chevron-forward" size={16} color={text} />}
+        {onPress && !isCompact && <Icon name="chevron-forward" size={16} color={text} />}
       </View>
       {children}
     </Card>

@@ -12,7 +12,7 @@ import { Text } from './Text';
 
 export interface ScreenProps {
   title: string;
-  /** Switches to the large header, with this line under the title. */
+  /** A line under the title. On a tab's first screen, it also selects the large title. */
   subtitle?: string;
   /** The first screen of a tab has no back button. */
   isTabRoot?: boolean;
@@ -30,11 +30,11 @@ export function Screen({ title, subtitle, isTabRoot, headerActions, children }: 
       <View style={[styles.header, isTabRoot && styles.rootHeader, { borderColor: colors.divider }]}>
         {!isTabRoot && <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />}
         <View style={styles.titles}>
-          <Text role="heading" aria-level={1} variant={subtitle ? 'title' : 'header'}>
+          <Text role="heading" aria-level={1} variant={isTabRoot && subtitle ? 'title' : 'header'}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" color="secondary">
+            <Text variant="caption" color="secondary" numberOfLines={2}>
               {subtitle}
             </Text>
           ) : null}

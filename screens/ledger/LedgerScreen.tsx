@@ -53,7 +53,7 @@ export function LedgerScreen({ route, navigation }: BottomTabScreenProps<TabRout
       </ScreenToolbar>
       {filter === 'all' ? <MonthLedger month={month} /> : <OutstandingLedger />}
       {isChartOpen && (
-        <Sheet title="Income" onClose={() => setIsChartOpen(false)}>
+        <Sheet title="Received by month" onClose={() => setIsChartOpen(false)}>
           <IncomeChart lastMonth={month} />
         </Sheet>
       )}

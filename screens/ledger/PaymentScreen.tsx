@@ -54,7 +54,8 @@ export function PaymentScreen({ route }: RootScreenProps<'Payment'>): ReactNode 
 
   function savePayment(input: PaymentInput): Promise<boolean> {
     const command = payment ? updatePayment(payment, input) : addPayment(studentId, input);
-    return runCommand(command, `Payment of ${formatAmount(input.amount)} saved`);
+    // The toast has no amount, because it can outlast a tap on the eye.
+    return runCommand(command, 'Payment saved');
   }
 
   const deletion = payment && {

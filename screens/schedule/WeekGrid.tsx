@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenScrollView } from '@/components/ui/Screen';
@@ -52,7 +52,10 @@ function DayHeading({ day, width }: { day: Day; width: number }): ReactNode {
 export function WeekGrid({ days }: { days: Day[] }): ReactNode {
   const colors = useColors();
   const studio = useStudio();
+  const today = useToday();
   const fontScale = useFontScale();
+  const windowWidth = useWindowDimensions().width;
+  const scrollViewRef = useRef<ScrollView>(null);
   const columns = days.map((day) => {
     const blocks = layOutDay(listLessonsOnDay(studio, day));
     return { day, blocks, width: fontScale * getMinColumnWidth(blocks) };
@@ -75,8 +78,21 @@ export function WeekGrid({ days }: { days: Day[] }): ReactNode {
   const gutterWidth = fontScale * HOUR_GUTTER_WIDTH;
   const gridWidth = gutterWidth + sumBy(columns, (column) => column.width) + SPACING.xs;
 
+  /** Scrolls just far enough for today's column to be in view. */
+  function scrollToToday(): void {
+    const todayRightEdge =
+      gutterWidth + sumBy(columns.slice(0, days.indexOf(today) + 1), (column) => column.width);
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, todayRightEdge - windowWidth), animated: false });
+  }
+
   return (
-    <ScrollView horizontal bounces={false} contentContainerStyle={[styles.grid, { width: gridWidth }]}>
+    <ScrollView
+      ref={scrollViewRef}
+      onContentSizeChange={scrollToToday}
+      horizontal
+      bounces={false}
+      contentContainerStyle={[styles.grid, { width: gridWidth }]}
+    >
       <View style={[styles.headings, { paddingLeft: gutterWidth }]}>
         {columns.map(({ day, width }) => (
           <DayHeading key={day} day={day} width={width} />

@@ -106,7 +106,7 @@ test('7: a payment of 120,000 on 200,000 leaves 80,000 outstanding', async ({ pa
   await pressButton(page, 'Fee: Mina, March 2027');
   await fillFields(page, { Amount: '120,000' });
   await saveForm(page);
-  await expect(getToast(page)).toContainText('Payment of ₩120,000 saved');
+  await expect(getToast(page)).toContainText('Payment saved');
   await expect(getGroup(page, 'Month totals')).toHaveText('Received₩120,000Scheduled₩0Outstanding₩80,000');
   await expect(getGroup(page, 'Mina, March 2027')).toContainText('Partial');
   await restartApp(page);
