@@ -1,37 +1,28 @@
-import { MIN_FREQUENCY } from './constants';
-import type { Peak } from './peaks';
+import type { Component } from './cleanSpectrum';
 
-const OCTAVE_COST = 0.15;
+/** Standard deviation of a real partial from its harmonic, relative to its frequency: 20 cents. */
+const PARTIAL_DEVIATION = 0.012;
 
-/** Returns the fundamental in Hz whose period best correlates the peaks, or null if none does. */
-export function findFundamental(peaks: Peak[]): number | null {
-  const totalWeight = peaks.reduce((sum, peak) => sum + peak.weight, 0);
-  let best = { frequency: 0, correlation: 0, score: -Infinity };
-  for (const anchor of peaks.slice(0, 3)) {
-    for (
-      let harmonic = 1;
-      harmonic <= 12 && anchor.frequency / harmonic >= MIN_FREQUENCY;
-      harmonic++
-    ) {
-      const frequency = anchor.frequency / harmonic;
-      let sum = 0;
-      for (const peak of peaks)
-        sum += peak.weight * Math.cos((2 * Math.PI * peak.frequency) / frequency);
-      const correlation = sum / totalWeight;
-      const score = correlation + OCTAVE_COST * Math.log2(frequency);
-      if (score > best.score) best = { frequency, correlation, score };
-    }
+/** Harmonic number that counts half. Far up a series, unrelated components match by chance. */
+const HALF_WEIGHT_HARMONIC = 30;
+
+/**
+ * Returns the normalized autocorrelation of `spectrum`, averaged over the multiples of `lag` seconds:
+ * 1 for a sound with that period, and 0 for a sound with no component at a harmonic of it.
+ *
+ * At one lag, a component contributes cos(2π · frequency · lag). The binomially weighted mean of that
+ * over the multiples from -n to n is ((1 + cos) / 2) ** n. Each component is averaged over as many
+ * multiples as it stays in phase for when it is off by PARTIAL_DEVIATION.
+ */
+export function computeAutocorrelation(spectrum: Component[], lag: number): number {
+  let sum = 0;
+  for (const { frequency, weight } of spectrum) {
+    const cycleCount = frequency * lag;
+    // A component far below the fundamental is still in its zero-lag lobe, which shows no periodicity.
+    if (cycleCount < 0.5) continue;
+    const multipleCount = 1 + 0.5 / (Math.PI * PARTIAL_DEVIATION * cycleCount) ** 2;
+    const correlation = ((1 + Math.cos(2 * Math.PI * cycleCount)) / 2) ** multipleCount;
+    sum += (weight * correlation) / (1 + (cycleCount / HALF_WEIGHT_HARMONIC) ** 4);
   }
-  if (best.correlation < 0.5) return null;
-  let numerator = 0;
-  let denominator = 0;
-  let totalSnr = 0;
-  for (const peak of peaks) {
-    const harmonic = Math.round(peak.frequency / best.frequency);
-    if (harmonic === 0 || Math.abs(peak.frequency / harmonic / best.frequency - 1) > 0.02) continue;
-    numerator += peak.power * harmonic * peak.frequency;
-    denominator += peak.power * harmonic * harmonic;
-    totalSnr += peak.snr;
-  }
-  return totalSnr > 80 ? numerator / denominator : null;
+  return sum;
 }

@@ -18,3 +18,9 @@ export const MAX_FREQUENCY = 4440;
 
 /** Number of spectrum bins in use: up to MAX_FREQUENCY, plus the neighbours of a peak there. */
 export const BIN_COUNT = Math.ceil(MAX_FREQUENCY / BIN_WIDTH) + 2;
+
+/** Lowest spectrum bin in use. The bins below it hold the DC offset and subsonic noise. */
+export const MIN_BIN = Math.round(MIN_FREQUENCY / BIN_WIDTH);
+
+/** -120 dBFS, about the quantization noise of 16-bit audio. Keeps ratios finite in digital silence. */
+export const MIN_POWER = 1e-12;

@@ -1,33 +1,46 @@
-import { BIN_COUNT, BIN_WIDTH, MIN_FREQUENCY } from './constants';
+import { BIN_COUNT, BIN_WIDTH, MIN_BIN } from './constants';
 
-export type Peak = { frequency: number; power: number; snr: number; weight: number };
+export type Peak = {
+  /** In Hz, interpolated between bins. */
+  frequency: number;
+  /** Standard error in Hz of `frequency` due to noise. */
+  standardError: number;
+  power: number;
+  /** Ratio of `power` to the noise floor. */
+  snr: number;
+};
 
-const MIN_SNR = 12;
-const DYNAMIC_RANGE = 1e-4;
-const COMPRESSION = 0.45;
+/** 7 dB, which fewer than 1% of noise bins exceed. */
+export const MIN_PEAK_SNR = 5;
 
-/** Returns the spectrum's local maxima above the noise floor, by descending weight. */
+/** Standard error in Hz of an interpolated frequency at an SNR of 1. */
+const UNIT_STANDARD_ERROR = 0.6 * BIN_WIDTH;
+
+/** Returns a sine's offset in bins from `bin`, by the three-point formula for a Hann window. */
+function interpolateOffset(power: Float64Array, bin: number): number {
+  const below = Math.sqrt(power[bin - 1]);
+  const center = Math.sqrt(power[bin]);
+  const above = Math.sqrt(power[bin + 1]);
+  return (2 * (above - below)) / (below + 2 * center + above);
+}
+
+/** Returns the local maxima of `power` that stand above `noiseFloor`, by ascending frequency. */
 export function findPeaks(power: Float64Array, noiseFloor: Float64Array): Peak[] {
   const peaks: Peak[] = [];
-  let maxPower = 0;
-  for (let bin = Math.round(MIN_FREQUENCY / BIN_WIDTH); bin < BIN_COUNT - 1; bin++) {
-    const center = power[bin];
-    if (center < MIN_SNR * noiseFloor[bin] || center <= power[bin - 1] || center < power[bin + 1])
-      continue;
-    const below = Math.sqrt(power[bin - 1]);
-    const above = Math.sqrt(power[bin + 1]);
-    const offset = (2 * (above - below)) / (below + 2 * Math.sqrt(center) + above);
-    const snr = center / noiseFloor[bin];
-    peaks.push({
-      frequency: (bin + offset) * BIN_WIDTH,
-      power: center,
-      snr,
-      weight: center ** COMPRESSION * (1 - MIN_SNR / snr),
-    });
-    maxPower = Math.max(maxPower, center);
+  for (let bin = MIN_BIN; bin < BIN_COUNT - 1; bin++) {
+    const snr = power[bin] / noiseFloor[bin];
+    if (snr > MIN_PEAK_SNR && power[bin] > power[bin - 1] && power[bin] >= power[bin + 1]) {
+      peaks.push({
+        frequency: (bin + interpolateOffset(power, bin)) * BIN_WIDTH,
+        standardError: UNIT_STANDARD_ERROR / Math.sqrt(snr),
+        power: power[bin],
+        snr,
+      });
+    }
   }
-  return peaks
-    .filter((peak) => peak.power > maxPower * DYNAMIC_RANGE)
-    .sort((a, b) => b.weight - a.weight)
-    .slice(0, 24);
+  return peaks;
+}
+
+export function sumPower(peaks: Peak[]): number {
+  return peaks.reduce((sum, peak) => sum + peak.power, 0);
 }

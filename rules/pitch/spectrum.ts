@@ -14,8 +14,7 @@ export function createSpectrumAnalyzer(): (frame: Float64Array) => Float64Array 
   const power = new Float64Array(BIN_COUNT);
 
   return function computeSpectrum(frame) {
-    for (let index = 0; index < FRAME_SIZE; index++)
-      windowed[index] = frame[index] * hannWindow[index];
+    for (let index = 0; index < FRAME_SIZE; index++) windowed[index] = frame[index] * hannWindow[index];
     fft.realTransform(transform, windowed);
     for (let bin = 0; bin < BIN_COUNT; bin++) {
       const real = transform[2 * bin];

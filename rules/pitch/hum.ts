@@ -1,0 +1,63 @@
+import type { PitchEstimate } from './harmonicFit';
+import type { Peak } from './peaks';
+
+const MAINS_FREQUENCIES = [50, 60];
+const HARMONIC_COUNT = 6;
+
+/** Relative deviation of a power grid from its nominal frequency. */
+const MAINS_TOLERANCE = 0.001;
+
+/** A peak up to 6 dB above the learned level of its mains harmonic is hum. */
+const LEVEL_MARGIN = 4;
+
+/** Weight of the newest frame in a learned level. */
+const LEARNING_RATE = 0.3;
+
+/** Below 23 dB, noise can hide every harmonic of the hum except its strongest. */
+const FAINT_HUM_SNR = 200;
+
+/** Standard errors that a measured frequency may lie from the true one. */
+const MAX_STANDARD_ERRORS = 3;
+
+export type HumFilter = {
+  /** Returns `peaks` without those that the learned hum explains. */
+  removeHum(peaks: Peak[]): Peak[];
+  /** Updates the learned levels from the peaks of a frame in which no note sounds. */
+  learnHum(peaks: Peak[]): void;
+};
+
+function matchesFrequency({ frequency, standardError }: Peak | PitchEstimate, nominal: number): boolean {
+  return Math.abs(frequency - nominal) < MAINS_TOLERANCE * nominal + MAX_STANDARD_ERRORS * standardError;
+}
+
+/** Returns whether `estimate` is the mains frequency, or a faint harmonic of it. */
+export function isMainsHum(estimate: PitchEstimate): boolean {
+  const maxHarmonic = estimate.partials.every(({ snr }) => snr < FAINT_HUM_SNR) ? HARMONIC_COUNT : 1;
+  return MAINS_FREQUENCIES.some((mains) => {
+    const harmonic = Math.round(estimate.frequency / mains);
+    return harmonic <= maxHarmonic && matchesFrequency(estimate, harmonic * mains);
+  });
+}
+
+/** Creates a filter that learns the level of each mains harmonic between notes. */
+export function createHumFilter(): HumFilter {
+  const harmonics = MAINS_FREQUENCIES.flatMap((mains) =>
+    Array.from({ length: HARMONIC_COUNT }, (_, index) => ({ frequency: (index + 1) * mains, power: 0 })),
+  );
+
+  function isHumPeak(peak: Peak): boolean {
+    return harmonics.some(
+      ({ frequency, power }) => peak.power < LEVEL_MARGIN * power && matchesFrequency(peak, frequency),
+    );
+  }
+
+  return {
+    removeHum: (peaks) => peaks.filter((peak) => !isHumPeak(peak)),
+    learnHum(peaks) {
+      for (const harmonic of harmonics) {
+        const power = peaks.find((peak) => matchesFrequency(peak, harmonic.frequency))?.power ?? 0;
+        harmonic.power += LEARNING_RATE * (power - harmonic.power);
+      }
+    },
+  };
+}
