@@ -13,12 +13,14 @@ export function useBeatIndex(): number | null {
 
   useEffect(() => {
     if (!isPlaying || !isFocused) return;
-    let frameId = requestAnimationFrame(function updateBeatIndex() {
+    let frameId: number;
+    function updateBeatIndex(): void {
       const index = getBeatIndex(getPosition(), { bpm, timeSignature });
       // The lead-in recurs at the loop's seam, where the last beat is still the latest.
       if (index !== null) setBeatIndex(index);
       frameId = requestAnimationFrame(updateBeatIndex);
-    });
+    }
+    frameId = requestAnimationFrame(updateBeatIndex);
     return () => {
       cancelAnimationFrame(frameId);
       setBeatIndex(null);

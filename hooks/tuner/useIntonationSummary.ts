@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useSettings } from '@/hooks/useAppStore';
 import type { PitchFrame } from '@/rules/tuning/frames';
-import { closeRun, EMPTY_NOTE_LOG, logFrame } from '@/rules/tuning/heldNotes';
+import { EMPTY_NOTE_LOG, logFrame, logSilence } from '@/rules/tuning/heldNotes';
 import { summarizeIntonation, type SummaryRow } from '@/rules/tuning/summary';
 
 export interface IntonationSummary {
@@ -22,11 +22,11 @@ export function useIntonationSummary(): IntonationSummary {
 
   return {
     status,
-    rows: summarizeIntonation(closeRun(log).heldFrequencies, a4Hz),
+    rows: summarizeIntonation(logSilence(log).heldFrequencies, a4Hz),
     start: () => setStatus('running'),
     pause: () => {
       setStatus('paused');
-      setLog(closeRun);
+      setLog(logSilence);
     },
     clear: () => {
       setStatus('idle');

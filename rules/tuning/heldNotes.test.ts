@@ -1,12 +1,15 @@
 import * as fc from 'fast-check';
 
-import { closeRun, EMPTY_NOTE_LOG, logFrame } from './heldNotes';
+import { EMPTY_NOTE_LOG, logFrame, type NoteLog, RELEASE_FRAME_COUNT } from './heldNotes';
 import { getNoteFrequency, measureCents } from './notes';
 
-/** Takes one frame per element and returns the held notes, both in cents from A4. */
-function findHeldNotes(deviations: (number | null)[]): number[] {
-  const frames = deviations.map((cents) => (cents === null ? null : getNoteFrequency(69 + cents / 100, 440)));
-  const { heldFrequencies } = closeRun(frames.reduce(logFrame, EMPTY_NOTE_LOG));
+/** Takes the frames of sounds that each end in a silence, and returns the held notes, both in cents from A4. */
+function findHeldNotes(...sounds: number[][]): number[] {
+  const frames = sounds.flatMap((sound) => {
+    const frequencies = sound.map((cents) => getNoteFrequency(69 + cents / 100, 440));
+    return [...frequencies, ...new Array(RELEASE_FRAME_COUNT).fill(frequencies.at(-1) ?? null), null];
+  });
+  const { heldFrequencies } = frames.reduce<NoteLog>(logFrame, EMPTY_NOTE_LOG);
   return heldFrequencies.map((frequency) => Math.round(measureCents(frequency, 440)));
 }
 
@@ -15,11 +18,15 @@ test('a note held for 0.4 s counts at its median pitch', () => {
 });
 
 test('a note held for 0.3 s does not count', () => {
-  expect(findHeldNotes([0, 0, 0, null, 0, 0, 0, 200, 200, 200])).toEqual([]);
+  expect(findHeldNotes([0, 0, 0], [0, 0, 0, 200, 200, 200])).toEqual([]);
+});
+
+test('a note that is slowly scooped into counts at its settled pitch', () => {
+  expect(findHeldNotes([-68, -46, -26, -20, -13, 0, 7, 7, 7, 7, 7, 7])).toEqual([7]);
 });
 
 test('a note repeated after a rest counts twice', () => {
-  expect(findHeldNotes([5, 5, 5, 5, null, 7, 7, 7, 7])).toEqual([5, 7]);
+  expect(findHeldNotes([5, 5, 5, 5], [7, 7, 7, 7])).toEqual([5, 7]);
 });
 
 test('an octave error in one frame does not split a note', () => {

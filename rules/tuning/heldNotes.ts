@@ -4,6 +4,8 @@ import { FRAMES_PER_SECOND, type PitchFrame } from './frames';
 import { measureCents } from './notes';
 
 const MIN_FRAME_COUNT = 0.4 * FRAMES_PER_SECOND;
+/** The tracker reports a note this long after its end: one frame from its window, one to bridge a dropout. */
+export const RELEASE_FRAME_COUNT = 2;
 /** Two successive frames this far to one side start a new note. Vibrato returns within one frame. */
 const NOTE_CHANGE_CENTS = 50;
 /** A frame this far from the median is beyond any vibrato. */
@@ -43,7 +45,9 @@ function measureHeldNote(run: readonly number[]): number | null {
     .map((frequency) => measureCents(frequency, medianPitch))
     .filter((cents) => Math.abs(cents) < OUTLIER_CENTS);
   const isStable = deviations.length >= Math.max(MIN_FRAME_COUNT, MIN_INLIER_RATIO * run.length);
-  return isStable && !isSlide(deviations) ? medianPitch : null;
+  if (isStable && !isSlide(deviations)) return medianPitch;
+  // A note that is scooped into counts from where it has settled.
+  return measureHeldNote(run.slice(Math.floor(run.length / 2)));
 }
 
 function isNoteChange(run: readonly number[], nextFrequencies: readonly number[]): boolean {
@@ -54,13 +58,17 @@ function isNoteChange(run: readonly number[], nextFrequencies: readonly number[]
 }
 
 /** Ends the sound in progress, and keeps it if it was a held note. */
-export function closeRun({ heldFrequencies, run }: NoteLog): NoteLog {
+function closeRun({ heldFrequencies, run }: NoteLog): NoteLog {
   const frequency = measureHeldNote(run);
   return { heldFrequencies: frequency === null ? heldFrequencies : [...heldFrequencies, frequency], run: [] };
 }
 
+export function logSilence(log: NoteLog): NoteLog {
+  return closeRun({ ...log, run: log.run.slice(0, -RELEASE_FRAME_COUNT) });
+}
+
 export function logFrame(log: NoteLog, frame: PitchFrame): NoteLog {
-  if (frame === null) return closeRun(log);
+  if (frame === null) return logSilence(log);
   const run = [...log.run, frame];
   const earlierFrames = run.slice(0, -2);
   const latestFrames = run.slice(-2);

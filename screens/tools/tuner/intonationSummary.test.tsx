@@ -13,6 +13,7 @@ async function openLessonTuner(typedProgress = '') {
   await pressControl('Mina');
   await typeText('Progress', typedProgress);
   await pressControl('Tuner');
+  await act(async () => microphone.emitTone(null, 0.5));
 
   async function playNote(frequency: number, seconds = 1) {
     await act(async () => microphone.emitTone(frequency, seconds));
@@ -73,13 +74,16 @@ test('notes during a pause do not count', async () => {
   expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
 });
 
-test('a short note does not count', async () => {
+test.each([
+  [0.3, 0],
+  [0.45, 1],
+])('a note of %d s gives %d rows', async (seconds, expectedRowCount) => {
   const { playNote } = await openLessonTuner();
   await pressControl('Start intonation summary');
 
-  await playNote(440, 0.25);
+  await playNote(440, seconds);
 
-  expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
+  expect(screen.queryAllByText('once')).toHaveLength(expectedRowCount);
 });
 
 test("the piano's A does not count, though it rings on after the calibration", async () => {
