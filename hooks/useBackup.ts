@@ -31,6 +31,7 @@ export function useBackup(): Backup {
     if (byteCount > MAX_BACKUP_BYTES) {
       showToast(`This export is over ${MAX_BACKUP_MEGABYTES} MB, so it can’t be imported again.`, 'error');
     } else {
+      showToast('Keep the file somewhere safe');
       await updateSettings({ lastExportedAt: timestamp });
     }
   }

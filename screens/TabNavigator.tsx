@@ -1,5 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import { LedgerScreen } from './ledger/LedgerScreen';
 import type { TabRoutes } from './routes';
@@ -8,6 +9,9 @@ import { StudentsScreen } from './students/StudentsScreen';
 import { TabBar } from './TabBar';
 import { TodayScreen } from './today/TodayScreen';
 import { ToolsNavigator } from './tools/ToolsNavigator';
+
+// The default on phones. In a browser it takes inactive tabs out of layout and out of the focus order.
+enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

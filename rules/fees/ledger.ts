@@ -4,8 +4,9 @@ import { weakMapMemoize } from 'reselect';
 import { getEarlier, getLater } from '@/rules/calendar/days';
 import { getMonth, listMonths, shiftMonth } from '@/rules/calendar/months';
 import type { Day, Month } from '@/rules/calendar/types';
-import type { Amount, Lesson, Payment, Student } from '@/rules/records/types';
+import type { Amount, Student } from '@/rules/records/types';
 import { sortStudentsByName } from '@/rules/students/search';
+import { memoizeByMonth } from '@/rules/studio/memoizeByMonth';
 import {
   getMonthRecords,
   groupByStudent,
@@ -26,39 +27,31 @@ export interface MonthIncome {
   received: Amount;
 }
 
-const computeMonthStatements = weakMapMemoize(
-  (
-    students: readonly Student[],
-    monthLessons: readonly Lesson[],
-    monthPayments: readonly Payment[],
-    month: Month,
-    today: Day,
-  ): readonly Statement[] => {
-    const lessonsByStudent = groupByStudent(monthLessons);
-    const paymentsByStudent = groupByStudent(monthPayments);
-    const statements: Statement[] = [];
-    sortStudentsByName(students).forEach((student) => {
-      const lessons = lessonsByStudent.get(student.id);
-      const payments = paymentsByStudent.get(student.id);
-      if (
-        lessons ||
-        payments ||
-        student.adjustedFees?.[month] !== undefined ||
-        isInBillingPeriod(student, month)
-      ) {
-        statements.push(computeStatement(student, month, lessons ?? [], payments ?? [], today));
-      }
-    });
-    return statements;
-  },
+const getBilledStudents = weakMapMemoize(
+  (students: readonly Student[], month: Month): ReadonlySet<Student> =>
+    new Set(
+      students.filter(
+        (student) => isInBillingPeriod(student, month) || student.adjustedFees?.[month] !== undefined,
+      ),
+    ),
 );
 
 /** Lists, by name, the statements of the students who are billed, taught, adjusted or paid for in `month`. */
-export function listMonthStatements(studio: Studio, month: Month, today: Day): readonly Statement[] {
-  const lessons = getMonthRecords(studio.lessons, month);
-  const payments = getMonthRecords(studio.payments, month);
-  return computeMonthStatements(studio.students, lessons, payments, month, today);
-}
+export const listMonthStatements = memoizeByMonth((studio, month, today): readonly Statement[] => {
+  const billedStudents = getBilledStudents(studio.students, month);
+  const lessonsByStudent = groupByStudent(getMonthRecords(studio.lessons, month));
+  const paymentsByStudent = groupByStudent(getMonthRecords(studio.payments, month));
+  return sortStudentsByName(studio.students)
+    .filter(
+      (student) =>
+        billedStudents.has(student) || lessonsByStudent.has(student.id) || paymentsByStudent.has(student.id),
+    )
+    .map((student) => {
+      const lessons = lessonsByStudent.get(student.id) ?? [];
+      const payments = paymentsByStudent.get(student.id) ?? [];
+      return computeStatement(student, month, lessons, payments, today);
+    });
+});
 
 export function sumStatements(statements: readonly Statement[]): Tallies {
   return {
@@ -79,8 +72,8 @@ const listChargeableMonths = weakMapMemoize(
     listMonths(students.flatMap(listExplicitFeeMonths).reduce(getEarlier, firstLessonMonth), thisMonth),
 );
 
-const filterOutstanding = weakMapMemoize((statements: readonly Statement[]): readonly Statement[] =>
-  statements.filter((statement) => statement.outstanding > 0),
+const listMonthArrears = memoizeByMonth((studio, month, today): readonly Statement[] =>
+  listMonthStatements(studio, month, today).filter((statement) => statement.outstanding > 0),
 );
 
 /** Lists every statement with an outstanding amount, oldest first. */
@@ -88,7 +81,7 @@ export const listArrears = weakMapMemoize((studio: Studio, today: Day): readonly
   const thisMonth = getMonth(today);
   const [firstLessonMonth = thisMonth] = listIndexedMonths(studio.lessons);
   return listChargeableMonths(studio.students, firstLessonMonth, thisMonth).flatMap((month) =>
-    filterOutstanding(listMonthStatements(studio, month, today)),
+    listMonthArrears(studio, month, today),
   );
 });
 

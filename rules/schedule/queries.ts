@@ -22,13 +22,17 @@ export function listLessonsOnDay(studio: Studio, day: Day): Lesson[] {
   return sortLessons(groupByDay(getMonthRecords(studio.lessons, getMonth(day))).get(day) ?? []);
 }
 
+function listMonthLessons(studio: Studio, studentId: string, month: Month): readonly Lesson[] {
+  return filterByStudent(getMonthRecords(studio.lessons, month), studentId);
+}
+
 const listMonthsFrom = weakMapMemoize((lessons: Studio['lessons'], firstMonth: Month): readonly Month[] =>
   listIndexedMonths(lessons).filter((month) => month >= firstMonth),
 );
 
 export function findNextLesson(studio: Studio, studentId: string, now: Moment): Lesson | undefined {
   for (const month of listMonthsFrom(studio.lessons, getMonth(now.day))) {
-    const upcomingLessons = filterByStudent(getMonthRecords(studio.lessons, month), studentId).filter(
+    const upcomingLessons = listMonthLessons(studio, studentId, month).filter(
       (lesson) => lesson.status === 'scheduled' && isFuture(lesson, now),
     );
     if (upcomingLessons.length > 0) return sortLessons(upcomingLessons)[0];
@@ -36,14 +40,28 @@ export function findNextLesson(studio: Studio, studentId: string, now: Moment): 
   return undefined;
 }
 
+const filterWithNotes = weakMapMemoize((lessons: readonly Lesson[]): readonly Lesson[] =>
+  sortLessons(lessons.filter(hasNotes)).reverse(),
+);
+
+function listMonthsNewestFirst(studio: Studio): Month[] {
+  return [...listIndexedMonths(studio.lessons)].reverse();
+}
+
 /** Lists the student's lessons that have notes, newest first. */
 export function listLessonsWithNotes(studio: Studio, studentId: string): Lesson[] {
-  return sortLessons(listStudentRecords(studio.lessons, studentId).filter(hasNotes)).reverse();
+  return listMonthsNewestFirst(studio).flatMap((month) =>
+    filterWithNotes(listMonthLessons(studio, studentId, month)),
+  );
 }
 
 /** Finds the student's latest lesson before `lesson` that has homework. */
 export function findPreviousHomework(studio: Studio, lesson: Lesson): Lesson | undefined {
-  return listLessonsWithNotes(studio, lesson.studentId).find(
-    (other) => other.homework !== '' && compareStartTimes(other, lesson) < 0,
-  );
+  for (const month of listMonthsNewestFirst(studio)) {
+    const match = filterWithNotes(listMonthLessons(studio, lesson.studentId, month)).find(
+      (other) => other.homework !== '' && compareStartTimes(other, lesson) < 0,
+    );
+    if (match) return match;
+  }
+  return undefined;
 }
