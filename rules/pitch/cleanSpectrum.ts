@@ -1,3 +1,4 @@
+import { MIN_FREQUENCY } from './constants';
 import { MIN_PEAK_SNR, type Peak } from './peaks';
 
 export type Component = Peak & {
@@ -16,27 +17,35 @@ const COMPRESSION_EXPONENT = 0.18;
 /** Corner in Hz of a second-order high-pass that discounts the thump of a pluck or a hammer. */
 const HIGH_PASS_FREQUENCY = 100;
 
-/** Merges each peak into a stronger one within MERGE_TOLERANCE, at their power-weighted mean frequency. */
+/** Corner in Hz of a first-order low-pass that favours the lower, more harmonic partials of a bright note. */
+const LOW_PASS_FREQUENCY = 2000;
+
+/** Partials of one note are at least MIN_FREQUENCY apart, so they never pass as sidebands. */
+function areSidebands(lower: Peak, upper: Peak): boolean {
+  return upper.frequency - lower.frequency < Math.min(MERGE_TOLERANCE * lower.frequency, MIN_FREQUENCY);
+}
+
+/** Merges each run of sidebands into one peak, at their power-weighted mean frequency. */
 function mergeSidebands(peaks: Peak[]): Peak[] {
   const merged: Peak[] = [];
-  for (const peak of [...peaks].sort((first, second) => second.power - first.power)) {
-    const carrier = merged.find(
-      ({ frequency }) => Math.abs(peak.frequency / frequency - 1) < MERGE_TOLERANCE,
-    );
-    if (carrier) {
+  peaks.forEach((peak, index) => {
+    if (index > 0 && areSidebands(peaks[index - 1], peak)) {
+      const carrier = merged[merged.length - 1];
       carrier.power += peak.power;
       carrier.snr += peak.snr - MIN_PEAK_SNR;
       carrier.frequency += ((peak.frequency - carrier.frequency) * peak.power) / carrier.power;
+      carrier.standardError = Math.min(carrier.standardError, peak.standardError);
     } else {
       merged.push({ ...peak });
     }
-  }
+  });
   return merged;
 }
 
 /** The SNR factor favours narrow partials over broad resonances; the weight is 0 at MIN_PEAK_SNR. */
 function computeWeight({ frequency, power, snr }: Peak): number {
-  const filteredPower = power / (1 + (HIGH_PASS_FREQUENCY / frequency) ** 4);
+  const filteredPower =
+    power / (1 + (HIGH_PASS_FREQUENCY / frequency) ** 4) / (1 + (frequency / LOW_PASS_FREQUENCY) ** 2);
   return (filteredPower * snr) ** COMPRESSION_EXPONENT * (1 - MIN_PEAK_SNR / snr);
 }
 

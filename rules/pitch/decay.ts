@@ -1,8 +1,8 @@
 import { BIN_COUNT, BIN_WIDTH, MIN_POWER } from './constants';
 import { sumPower, type Peak } from './peaks';
 
-/** A peak has risen if it gained 3 dB in one frame and stands 15 dB above the noise, which fluctuates too. */
-const MIN_RISE = 2;
+/** A peak has risen if it gained 6 dB in one frame and stands 15 dB above the noise, which fluctuates too. */
+const MIN_RISE = 4;
 const MIN_RISEN_SNR = 30;
 
 /** A frame is an onset if the risen peaks hold this share of its power. */

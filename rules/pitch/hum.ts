@@ -1,5 +1,5 @@
 import type { PitchEstimate } from './harmonicFit';
-import type { Peak } from './peaks';
+import { sumPower, type Peak } from './peaks';
 
 const MAINS_FREQUENCIES = [50, 60];
 const HARMONIC_COUNT = 6;
@@ -16,6 +16,9 @@ const LEARNING_RATE = 0.3;
 /** Below 23 dB, noise can hide every harmonic of the hum except its strongest. */
 const FAINT_HUM_SNR = 200;
 
+/** -45 dBFS. Transformers buzz at twice the mains frequency, more quietly than an instrument plays. */
+const MAX_BUZZ_POWER = 3e-5;
+
 /** Standard errors that a measured frequency may lie from the true one. */
 const MAX_STANDARD_ERRORS = 3;
 
@@ -30,9 +33,15 @@ function matchesFrequency({ frequency, standardError }: Peak | PitchEstimate, no
   return Math.abs(frequency - nominal) < MAINS_TOLERANCE * nominal + MAX_STANDARD_ERRORS * standardError;
 }
 
+/** Returns the highest mains harmonic that can pass for the fundamental of hum with these `partials`. */
+function getMaxHumHarmonic(partials: Peak[]): number {
+  if (partials.every(({ snr }) => snr < FAINT_HUM_SNR)) return HARMONIC_COUNT;
+  return sumPower(partials) < MAX_BUZZ_POWER ? 2 : 1;
+}
+
 /** Returns whether `estimate` is the mains frequency, or a faint harmonic of it. */
 export function isMainsHum(estimate: PitchEstimate): boolean {
-  const maxHarmonic = estimate.partials.every(({ snr }) => snr < FAINT_HUM_SNR) ? HARMONIC_COUNT : 1;
+  const maxHarmonic = getMaxHumHarmonic(estimate.partials);
   return MAINS_FREQUENCIES.some((mains) => {
     const harmonic = Math.round(estimate.frequency / mains);
     return harmonic <= maxHarmonic && matchesFrequency(estimate, harmonic * mains);

@@ -3,25 +3,44 @@ import { ANALYSIS_RATE, FRAME_SIZE } from './constants';
 /** Low-pass cutoff in Hz. The roll-off at C8 attenuates tone and noise alike, so it costs no SNR. */
 const CUTOFF_FREQUENCY = 4000;
 
-/** Kernel duration: 24 taps at 48 kHz. The resampler's CPU cost is proportional to it. */
-const KERNEL_SECONDS = 0.0005;
+/** Kernel length in output samples, and its minimum in input samples: 16 taps at every rate up to 48 kHz. */
+const KERNEL_LENGTH = 4;
+const MIN_TAP_COUNT = 16;
 
-/** At low input rates a longer kernel is cheap, and is needed to suppress the spectral images. */
-const MIN_TAP_COUNT = 20;
+/** Shape of the Kaiser window, for a stopband of about -40 dB. */
+const KAISER_BETA = 3.4;
 
 /** Number of fractional positions between two input samples that have their own kernel. */
 const PHASE_COUNT = 96;
 
-/** Returns a Hamming-windowed sinc of unit gain. `cutoff` is in cycles per sample, `delay` in samples. */
+/** Returns the modified Bessel function I0(x), by its power series. */
+function computeBesselI0(x: number): number {
+  let sum = 1;
+  let term = 1;
+  for (let order = 1; term > 1e-12; order++) {
+    term *= (x / (2 * order)) ** 2;
+    sum += term;
+  }
+  return sum;
+}
+
+/** Returns a Kaiser-windowed sinc of unit gain. `cutoff` is in cycles per sample, `delay` in samples. */
 function createKernel(tapCount: number, cutoff: number, delay: number): number[] {
   const kernel = Array.from({ length: tapCount }, (_, tap) => {
     const offset = tap + 1 - tapCount / 2 - delay;
     const angle = 2 * Math.PI * cutoff * offset;
     const sinc = angle === 0 ? 1 : Math.sin(angle) / angle;
-    return sinc * (0.54 + 0.46 * Math.cos((2 * Math.PI * offset) / tapCount));
+    return sinc * computeBesselI0(KAISER_BETA * Math.sqrt(1 - ((2 * offset) / tapCount) ** 2));
   });
   const gain = kernel.reduce((sum, coefficient) => sum + coefficient, 0);
   return kernel.map((coefficient) => coefficient / gain);
+}
+
+/** Returns the dot product of `kernel` and `input` from `start` on. */
+function convolveAt(input: Float32Array, start: number, kernel: number[]): number {
+  let sum = 0;
+  for (let tap = kernel.length - 1; tap >= 0; tap--) sum += kernel[tap] * input[start + tap];
+  return sum;
 }
 
 /**
@@ -31,7 +50,7 @@ function createKernel(tapCount: number, cutoff: number, delay: number): number[]
  */
 export function createResampler(sampleRate: number, hopSize: number): (hop: Float32Array) => Float64Array {
   const step = sampleRate / ANALYSIS_RATE;
-  const tapCount = Math.max(MIN_TAP_COUNT, Math.round(KERNEL_SECONDS * sampleRate));
+  const tapCount = Math.max(MIN_TAP_COUNT, Math.ceil(KERNEL_LENGTH * step));
   const kernels = Array.from({ length: PHASE_COUNT + 1 }, (_, phase) =>
     createKernel(tapCount, CUTOFF_FREQUENCY / sampleRate, phase / PHASE_COUNT),
   );
@@ -55,10 +74,4 @@ export function createResampler(sampleRate: number, hopSize: number): (hop: Floa
     firstPosition = Math.max(0, firstPosition + outputCount * step - hopSize);
     return frame;
   };
-}
-
-function convolveAt(input: Float32Array, start: number, kernel: number[]): number {
-  let sum = 0;
-  for (let tap = kernel.length - 1; tap >= 0; tap--) sum += kernel[tap] * input[start + tap];
-  return sum;
 }

@@ -2,7 +2,10 @@ import FFT from 'fft.js';
 
 import { BIN_COUNT, FRAME_SIZE } from './constants';
 
-/** Creates a function that returns a frame's power spectrum, in which a full-scale sine peaks at 1. */
+/**
+ * Creates a function that returns a frame's power spectrum, in a buffer that the next call
+ * overwrites. A full-scale sine peaks at 1.
+ */
 export function createSpectrumAnalyzer(): (frame: Float64Array) => Float64Array {
   const fft = new FFT(FRAME_SIZE);
   const hannWindow = Float64Array.from(

@@ -1,0 +1,56 @@
+import { convertDecibelsToGain, DEFAULT_SAMPLE_RATE, generateSilence, scaleToLevel } from './samples';
+
+// Bound once: in Jest's sandbox, a lookup of the global Math for each sample costs more than the sine.
+const { PI, sin } = Math;
+
+export type ToneOptions = {
+  /** In Hz, constant or as a function of the time in seconds. */
+  frequency: number | ((seconds: number) => number);
+  seconds?: number;
+  sampleRate?: number;
+  /** Relative amplitude of each harmonic, from the fundamental up. The default is a sine. */
+  harmonics?: number[];
+  /** RMS in dBFS, before any decay. */
+  level?: number;
+  /** In dB per second. */
+  decayRate?: number;
+};
+
+export const SAWTOOTH_HARMONICS = Array.from({ length: 8 }, (_, index) => 1 / (index + 1));
+export const HUM_HARMONICS = [1, 0.8, 0.5, 0.2, 0.2];
+
+/** Generates a band-limited tone with continuous phase. */
+export function generateTone({
+  frequency,
+  seconds = 0.5,
+  sampleRate = DEFAULT_SAMPLE_RATE,
+  harmonics = [1],
+  level = -25,
+  decayRate = 0,
+}: ToneOptions): Float32Array {
+  let phase = 0;
+  const tone = generateSilence(seconds, sampleRate).map((_, index) => {
+    const fundamental = typeof frequency === 'number' ? frequency : frequency(index / sampleRate);
+    phase += (2 * PI * fundamental) / sampleRate;
+    return harmonics.reduce((sum, amplitude, harmonicIndex) => {
+      const harmonic = harmonicIndex + 1;
+      return harmonic * fundamental < sampleRate / 2 ? sum + amplitude * sin(harmonic * phase) : sum;
+    }, 0);
+  });
+  return scaleToLevel(tone, level).map(
+    (sample, index) => sample * convertDecibelsToGain((-decayRate * index) / sampleRate),
+  );
+}
+
+/** Creates a `frequency` option that swings `depthCents` either side of `center` Hz, `rate` times a second. */
+export function createVibrato(center: number, depthCents: number, rate = 5.5): (seconds: number) => number {
+  return (seconds) => transposeByCents(center, depthCents * sin(2 * PI * rate * seconds));
+}
+
+export function transposeByCents(frequency: number, cents: number): number {
+  return frequency * 2 ** (cents / 1200);
+}
+
+export function convertMidiToFrequency(midi: number): number {
+  return transposeByCents(440, 100 * (midi - 69));
+}
