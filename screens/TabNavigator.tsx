@@ -1,6 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { enableScreens } from 'react-native-screens';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 
 import { LedgerScreen } from './ledger/LedgerScreen';
 import type { TabRoutes } from './routes';
@@ -11,7 +11,7 @@ import { TodayScreen } from './today/TodayScreen';
 import { ToolsNavigator } from './tools/ToolsNavigator';
 
 // The default on phones. In a browser it takes inactive tabs out of layout and out of the focus order.
-enableScreens();
+if (!screensEnabled()) enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

@@ -3,12 +3,20 @@ import type { ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import type { DiscardGuard } from '@/hooks/useDiscardGuard';
 
-export function DiscardSheet({ guard }: { guard: DiscardGuard }): ReactNode {
+interface DiscardSheetProps {
+  guard: DiscardGuard;
+  message?: string;
+}
+
+export function DiscardSheet({
+  guard,
+  message = 'What you typed here will be lost.',
+}: DiscardSheetProps): ReactNode {
   if (!guard.isAsking) return null;
   return (
     <ConfirmSheet
       title="Discard changes?"
-      message="What you typed here will be lost."
+      message={message}
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       isDestructive

@@ -1,11 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
-import { Screen, type ScreenProps } from '@/components/ui/Screen';
+import { Screen, ScreenFooter, type ScreenProps } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
-import { useColors } from '@/hooks/useColors';
 import type { DiscardGuard } from '@/hooks/useDiscardGuard';
 
 import { DiscardSheet } from './DiscardSheet';
@@ -20,7 +19,6 @@ interface InputScreenProps extends ScreenProps {
 
 /** A screen for typing: the keyboard covers neither the focused field nor the footer. */
 export function InputScreen({ guard, footer, children, ...screenProps }: InputScreenProps): ReactNode {
-  const colors = useColors();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
@@ -32,16 +30,10 @@ export function InputScreen({ guard, footer, children, ...screenProps }: InputSc
       >
         {children}
       </KeyboardAwareScrollView>
-      <KeyboardStickyView
-        offset={{ opened: bottomInset }}
-        style={{ paddingBottom: bottomInset, backgroundColor: colors.page }}
-      >
-        <View
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          style={[styles.footer, { borderColor: colors.divider }]}
-        >
+      <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
           {footer}
-        </View>
+        </ScreenFooter>
       </KeyboardStickyView>
       <DiscardSheet guard={guard} />
     </Screen>
@@ -50,10 +42,4 @@ export function InputScreen({ guard, footer, children, ...screenProps }: InputSc
 
 const styles = StyleSheet.create({
   content: { padding: SPACING.gutter, paddingTop: SPACING.lg, gap: SPACING.lg },
-  footer: {
-    paddingHorizontal: SPACING.gutter,
-    paddingVertical: SPACING.md,
-    gap: SPACING.sm,
-    borderTopWidth: 1,
-  },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { ScrollView, type ScrollViewProps, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
@@ -51,6 +51,17 @@ export function ScreenToolbar({ children }: { children: ReactNode }): ReactNode 
   return <View style={styles.toolbar}>{children}</View>;
 }
 
+/** The screen's main action, fixed above the bottom safe area. `onLayout` excludes that area. */
+export function ScreenFooter(props: Pick<ViewProps, 'children' | 'onLayout'>): ReactNode {
+  const colors = useColors();
+  const bottomInset = useBottomInset();
+  return (
+    <View style={{ paddingBottom: bottomInset, backgroundColor: colors.page }}>
+      <View {...props} style={[styles.footer, { borderColor: colors.divider }]} />
+    </View>
+  );
+}
+
 /** Returns the padding and spacing of a screen's scrolling content. */
 export function useContentStyle(): ScrollViewProps['contentContainerStyle'] {
   return [styles.content, { paddingBottom: SPACING.gutter + useBottomInset() }];
@@ -86,6 +97,12 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
     paddingBottom: SPACING.xs,
     gap: SPACING.sm,
+  },
+  footer: {
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.md,
+    gap: SPACING.sm,
+    borderTopWidth: 1,
   },
   content: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md, gap: SPACING.md },
 });

@@ -7,7 +7,8 @@ import type { LoadFailure } from '@/store/types';
 
 import { RecoveryPage } from './RecoveryPage';
 
-const RETRY_MESSAGE = 'Nothing has been changed. Try again, and restart the device if that doesn’t help.';
+const RETRY_MESSAGE =
+  'Nothing has been changed. If trying again doesn’t help, close the app fully and reopen it.';
 
 const EXPLANATIONS: Record<LoadFailure, { title: string; message: string }> = {
   newerVersion: {
