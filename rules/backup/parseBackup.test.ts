@@ -58,6 +58,11 @@ test('a file re-saved with a byte-order mark and CRLF imports', () => {
   expect(parseBackup(text)).toEqual(parseBackup(JSON.stringify(backupV1)));
 });
 
+test('a timestamp with a space and a colon-less offset is normalized', () => {
+  const { value } = parseModifiedBackup((file) => (file.todos[0].createdAt = '2027-03-10 18:00:00+0900'));
+  expect(value.todos[0].createdAt).toBe('2027-03-10T18:00:00+09:00');
+});
+
 test('a null optional field is read as absent', () => {
   const { value } = parseModifiedBackup((file) => (file.students[0].billFrom = null));
   expect(value.students[0].billFrom).toBeUndefined();
@@ -86,6 +91,7 @@ test.each([
   ['To-do 1 has a wrong “createdAt”', (file) => (file.todos[0].createdAt = '2027-02-30T09:00:00.000Z')],
   ['Slot 1 has a wrong “startTime”', (file) => (file.slots[0].startTime = '24:00')],
   ['Payment 1 has no “amount”', (file) => delete file.payments[0].amount],
+  ['Must be written like 2027-03-31', (file) => (file.events[0].date = '03/04/2027')],
   ['To-do 1 is not a record', (file) => (file.todos[0] = null)],
   ['no list of “payments”', (file) => delete file.payments],
   ['The settings section has a wrong “a4Hz”', (file) => (file.settings.a4Hz = 415)],

@@ -30,6 +30,11 @@ function isCalendarDay(text: string): boolean {
   return dayOfMonth <= DAYS_IN_SHORTEST_MONTH || dayOfMonth <= countDaysInMonth(getMonth(text));
 }
 
+/** Rewrites a space separator and a colon-less offset into the form that every engine's `Date` parses. */
+function normalizeTimestamp(text: string): string {
+  return text.replace(' ', 'T').replace(/([+-]\d{2})(\d{2})$/, '$1:$2');
+}
+
 function isTimestamp(text: string): boolean {
   return TIMESTAMP_PATTERN.test(text) && isCalendarDay(text.slice(0, 10)) && !Number.isNaN(Date.parse(text));
 }
@@ -81,6 +86,7 @@ export const phoneSchema = v.pipe(textSchema, v.regex(PHONE_PATTERN, 'Use only d
 
 export const daySchema = v.pipe(
   stringSchema,
+  v.regex(/^\d{4}-\d{2}-\d{2}$/, 'Must be written like 2027-03-31.'),
   v.check(isCalendarDay, 'This is not a real date.'),
   checkYear(RECORD_YEAR_RANGE),
 );
@@ -92,6 +98,7 @@ export const monthSchema = v.pipe(
 export const timeSchema = v.pipe(stringSchema, v.isoTime('Must be a time, like 16:00.'));
 export const timestampSchema = v.pipe(
   stringSchema,
+  v.transform(normalizeTimestamp),
   v.check(isTimestamp, 'This is not a real date and time.'),
 );
 

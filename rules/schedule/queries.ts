@@ -4,12 +4,7 @@ import { getMonth } from '@/rules/calendar/months';
 import type { Day, Moment, Month } from '@/rules/calendar/types';
 import type { Lesson } from '@/rules/records/types';
 import { groupBy } from '@/rules/studio/groupBy';
-import {
-  filterByStudent,
-  getMonthRecords,
-  listIndexedMonths,
-  listStudentRecords,
-} from '@/rules/studio/monthIndex';
+import { filterByStudent, getMonthRecords, listIndexedMonths } from '@/rules/studio/monthIndex';
 import type { Studio } from '@/rules/studio/studio';
 
 import { compareStartTimes, hasNotes, isFuture, sortLessons } from './lesson';

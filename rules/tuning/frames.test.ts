@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import type { InputBuffer } from '@/rules/audio/types';
+import { generateTone } from '@/test/signals/tones';
 
 import { createFrameExtractor } from './frames';
 import { measureCents } from './notes';
@@ -8,8 +9,7 @@ import { measureCents } from './notes';
 const SAMPLE_RATES = [8000, 16_000, 22_050, 44_100, 48_000];
 
 function createOneSecondOfA4(sampleRate: number): InputBuffer {
-  const getSample = (_: unknown, index: number) => 0.3 * Math.sin((2 * Math.PI * 440 * index) / sampleRate);
-  return { samples: Float32Array.from({ length: sampleRate }, getSample), sampleRate };
+  return { samples: generateTone({ frequency: 440, seconds: 1, sampleRate }), sampleRate };
 }
 
 test.each(SAMPLE_RATES)('one second at %d Hz is ten frames', (sampleRate) => {
