@@ -10,7 +10,7 @@ import type { StudentEvent } from '@/rules/records/types';
 
 import { EVENT_TYPE_LABELS } from './labels';
 import { Card } from './ui/Card';
-import { Text } from './ui/Text';
+import { Caption, Text } from './ui/Text';
 
 interface EventRowProps {
   event: StudentEvent;
@@ -29,9 +29,7 @@ export const EventRow = memo(function EventRow({ event, studentName }: EventRowP
     >
       <View style={styles.texts}>
         <Text variant="strong">{event.title}</Text>
-        <Text variant="caption" color="secondary">
-          {details.filter(Boolean).join(' · ')}
-        </Text>
+        <Caption>{details.filter(Boolean).join(' · ')}</Caption>
       </View>
       <Text variant="number" color={event.date < today ? 'secondary' : 'accent'}>
         {formatCountdown(event.date, today)}

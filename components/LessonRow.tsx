@@ -16,7 +16,7 @@ import { MAKEUP_BADGE, STATUS_LABELS, STATUS_STYLES } from './labels';
 import { Badge } from './ui/Badge';
 import { Card } from './ui/Card';
 import { Icon } from './ui/Icon';
-import { Text } from './ui/Text';
+import { Caption, Text } from './ui/Text';
 import { Touchable } from './ui/Touchable';
 
 function StatusChip({ lesson, studentName }: { lesson: Lesson; studentName: string }): ReactNode {
@@ -69,9 +69,9 @@ export const LessonRow = memo(function LessonRow({ lesson, dayLabel }: LessonRow
         </View>
         <View style={[styles.texts, !isCompact && styles.fill]}>
           <Text variant="strong">{student.name}</Text>
-          <Text variant="caption" color="secondary">
-            {[dayLabel ?? student.subject, `${lesson.durationMin} min`].filter(Boolean).join(' · ')}
-          </Text>
+          <Caption>
+            {[dayLabel ?? student.subject, `${lesson.durationMin}\u00A0min`].filter(Boolean).join(' · ')}
+          </Caption>
           {lesson.kind === 'makeup' && <Badge {...MAKEUP_BADGE} />}
         </View>
       </Touchable>

@@ -16,7 +16,7 @@ import { Button } from './ui/Button';
 import { ButtonRow } from './ui/ButtonRow';
 import { Card } from './ui/Card';
 import { SplitRow } from './ui/SplitRow';
-import { Text } from './ui/Text';
+import { Caption, Text } from './ui/Text';
 import { Touchable } from './ui/Touchable';
 
 interface StatementCardProps {
@@ -75,9 +75,9 @@ export const StatementCard = memo(function StatementCard({
           <Text variant="strong">{heading === 'student' ? student.name : formatMonth(month)}</Text>
           <Badge {...SETTLEMENT_BADGES[statement.settlement]} />
         </SplitRow>
-        <Text variant="caption" color="secondary">
+        <Caption>
           {heading === 'student' ? `${formatMonth(month)} · pay by ${dueDate}` : `Pay by ${dueDate}`}
-        </Text>
+        </Caption>
       </View>
       <View style={payments.length === 0 && styles.spacedLines}>
         <AmountLine label={describeCharge(statement, formatAmount)} amount={due} />

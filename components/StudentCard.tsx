@@ -7,7 +7,7 @@ import type { Student } from '@/rules/records/types';
 
 import { Avatar } from './Avatar';
 import { Card } from './ui/Card';
-import { Text } from './ui/Text';
+import { Caption, Text } from './ui/Text';
 
 interface StudentCardProps {
   student: Student;
@@ -23,11 +23,7 @@ export function StudentCard({ student, detail, badge, onPress }: StudentCardProp
       {!isCompact && <Avatar student={student} />}
       <View style={isCompact ? styles.stackedTexts : styles.texts}>
         <Text variant="strong">{student.name}</Text>
-        {detail ? (
-          <Text variant="caption" color="secondary">
-            {detail}
-          </Text>
-        ) : null}
+        <Caption>{detail}</Caption>
       </View>
       {badge}
     </Card>

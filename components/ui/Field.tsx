@@ -5,7 +5,7 @@ import { BROWSER_FONT_SCALE } from '@/constants/browserFontScale';
 import { RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 
-import { Text } from './Text';
+import { Caption, Text } from './Text';
 
 export const INPUT_FONT_SIZE = TYPOGRAPHY.input.fontSize * BROWSER_FONT_SCALE;
 
@@ -38,11 +38,7 @@ export function Field({ label, hint, error, children }: FieldLabels & { children
           {error}
         </Text>
       ) : null}
-      {hint && !error ? (
-        <Text variant="caption" color="secondary">
-          {hint}
-        </Text>
-      ) : null}
+      {hint && !error ? <Caption>{hint}</Caption> : null}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { useColors } from '@/hooks/useColors';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { Caption, Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface NavRowProps {
@@ -31,11 +31,7 @@ export function NavRow({ label, detail, icon, onPress }: NavRowProps): ReactNode
       {icon && <Icon name={icon} size={22} />}
       <View style={styles.labels}>
         <Text style={styles.label}>{label}</Text>
-        {detail ? (
-          <Text variant="caption" color="secondary">
-            {detail}
-          </Text>
-        ) : null}
+        <Caption>{detail}</Caption>
       </View>
       {isRunning ? (
         <ActivityIndicator aria-hidden color={colors.accent} />

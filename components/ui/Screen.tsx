@@ -8,7 +8,7 @@ import { useBottomInset } from '@/hooks/useBottomInset';
 import { useColors } from '@/hooks/useColors';
 
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { Caption, Text } from './Text';
 
 export interface ScreenProps {
   title: string;
@@ -33,11 +33,7 @@ export function Screen({ title, subtitle, isTabRoot, headerActions, children }: 
           <Text role="heading" aria-level={1} variant={isTabRoot && subtitle ? 'title' : 'header'}>
             {title}
           </Text>
-          {subtitle ? (
-            <Text variant="caption" color="secondary" numberOfLines={2}>
-              {subtitle}
-            </Text>
-          ) : null}
+          <Caption numberOfLines={2}>{subtitle}</Caption>
         </View>
         {headerActions}
       </View>

@@ -5,7 +5,7 @@ import { SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 
 import type { FieldProps } from './Field';
-import { Text } from './Text';
+import { Caption, Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** The whole row is the switch, so that it can be hit with a thumb. */
@@ -22,11 +22,7 @@ export function SwitchRow({ label, hint, value, onChange }: FieldProps<boolean>)
     >
       <View style={styles.labels}>
         <Text>{label}</Text>
-        {hint ? (
-          <Text variant="caption" color="secondary">
-            {hint}
-          </Text>
-        ) : null}
+        <Caption>{hint}</Caption>
       </View>
       <View style={[styles.track, { backgroundColor: value ? colors.accentFill : colors.outline }]}>
         <View style={[styles.thumb, value && styles.thumbOn, { backgroundColor: colors.page }]} />

@@ -29,4 +29,9 @@ export function Text({ variant = 'body', color = 'text', style, ...props }: Text
   return <NativeText {...props} style={[textStyle, getBrowserFontStyle(textStyle, props)]} />;
 }
 
+/** Small secondary text. Renders nothing without content. */
+export function Caption(props: TextProps): ReactNode {
+  return props.children ? <Text variant="caption" color="secondary" {...props} /> : null;
+}
+
 const styles = StyleSheet.create({ ...TYPOGRAPHY, text: { maxWidth: '100%' } });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AmountLine } from '@/components/AmountLine';
 import { AmountText } from '@/components/AmountText';
 import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
+import { Caption, Text } from '@/components/ui/Text';
 import { type ColorName, SPACING } from '@/constants/theme';
 import type { Tallies } from '@/rules/fees/ledger';
 import type { Amount } from '@/rules/records/types';
@@ -45,9 +45,7 @@ export function OutstandingSummary({ total, feeCount }: { total: Amount; feeCoun
   return (
     <Card role="group" aria-label="Outstanding total" style={styles.card}>
       <Headline label="Outstanding" amount={total} color="red" />
-      <Text variant="caption" color="secondary">
-        {formatCount(feeCount, 'overdue fee')}, oldest first
-      </Text>
+      <Caption>{formatCount(feeCount, 'overdue fee')}, oldest first</Caption>
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import { LabelledText } from '@/components/ui/LabelledText';
 import { NavRow } from '@/components/ui/NavRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { Caption, Text } from '@/components/ui/Text';
 import { useActions, useAppStore, useSettings, useStudio } from '@/hooks/useAppStore';
 import { useBackup } from '@/hooks/useBackup';
 import { toDay } from '@/rules/calendar/days';
@@ -63,9 +63,9 @@ export function BackupSection(): ReactNode {
   return (
     <>
       <SectionLabel>Backup</SectionLabel>
-      <Text variant="caption" color="secondary">
+      <Caption>
         Your records are only on this device. An exported file is your backup, and your way to a new phone.
-      </Text>
+      </Caption>
       <View>
         <NavRow
           icon="share-outline"

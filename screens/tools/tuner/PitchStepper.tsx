@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { Caption, Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import type { Range } from '@/rules/records/limits';
 
@@ -41,9 +41,7 @@ export function PitchStepper({
         <Text variant="figure" maxFontSizeMultiplier={1.4} style={styles.text}>
           {title}
         </Text>
-        <Text variant="caption" color="secondary" style={styles.text}>
-          {caption}
-        </Text>
+        <Caption style={styles.text}>{caption}</Caption>
       </View>
       <IconButton
         icon="add"

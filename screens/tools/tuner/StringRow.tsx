@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Caption, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useSettings } from '@/hooks/useAppStore';
@@ -59,11 +59,11 @@ export function StringRow({ notes, detectedNote, lockedNote, onLock }: StringRow
           );
         })}
       </View>
-      <Text variant="caption" color="secondary" style={styles.hint}>
+      <Caption style={styles.hint}>
         {lockedNote === null
           ? 'Play any string, or tap one to lock it.'
           : `Locked to ${formatNote(lockedNote, settings)}. Tap it again to unlock.`}
-      </Text>
+      </Caption>
     </View>
   );
 }

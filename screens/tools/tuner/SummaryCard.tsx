@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { SplitRow } from '@/components/ui/SplitRow';
-import { Text } from '@/components/ui/Text';
+import { Caption, Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import type { IntonationSummary } from '@/hooks/tuner/useIntonationSummary';
 import { useSettings } from '@/hooks/useAppStore';
@@ -43,9 +43,7 @@ export function SummaryCard({ summary }: { summary: IntonationSummary }): ReactN
           <Text color={VERDICT_COLORS[row.verdict]} style={styles.wide}>
             {describeIntonation(row)}
           </Text>
-          <Text variant="caption" color="secondary">
-            {describeCount(row.count)}
-          </Text>
+          <Caption>{describeCount(row.count)}</Caption>
         </SplitRow>
       ))}
     </Card>

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { DiscardSheet } from '@/components/form/DiscardSheet';
 import { Button } from '@/components/ui/Button';
-import { SPACING } from '@/constants/theme';
+import { ScreenFooter } from '@/components/ui/Screen';
 import type { IntonationSummary } from '@/hooks/tuner/useIntonationSummary';
 import { useSettings } from '@/hooks/useAppStore';
-import { useBottomInset } from '@/hooks/useBottomInset';
-import { useColors } from '@/hooks/useColors';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { formatSummary } from '@/rules/tuning/summary';
 
 interface SummaryFooterProps {
@@ -16,9 +15,8 @@ interface SummaryFooterProps {
 }
 
 export function SummaryFooter({ summary, onAdd }: SummaryFooterProps): ReactNode {
-  const colors = useColors();
   const settings = useSettings();
-  const bottomInset = useBottomInset();
+  const guard = useDiscardGuard(summary.rows.length > 0);
 
   async function addToNote(): Promise<void> {
     summary.pause();
@@ -26,16 +24,13 @@ export function SummaryFooter({ summary, onAdd }: SummaryFooterProps): ReactNode
   }
 
   return (
-    <View style={[styles.footer, { borderColor: colors.divider, marginBottom: bottomInset }]}>
+    <ScreenFooter>
       {summary.status === 'idle' ? (
         <Button label="Start intonation summary" onPress={summary.start} />
       ) : (
         <Button label="Add to progress note" disabled={summary.rows.length === 0} onPress={addToNote} />
       )}
-    </View>
+      <DiscardSheet guard={guard} message="The intonation summary hasn’t been added to the progress note." />
+    </ScreenFooter>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md, borderTopWidth: 1 },
-});

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { Caption } from '@/components/ui/Text';
 import type { ReferenceTone } from '@/hooks/tuner/useReferenceTone';
 import { useSettings } from '@/hooks/useAppStore';
 import { formatFrequency } from '@/rules/tuning/descriptions';
@@ -74,9 +74,7 @@ export function ToneSheet({ tone, onClose }: { tone: ReferenceTone; onClose: () 
         icon={tone.isPlaying ? 'stop' : 'play'}
         onPress={tone.isPlaying ? tone.stop : tone.start}
       />
-      <Text variant="caption" color="secondary" style={styles.hint}>
-        Listening pauses while the tone plays.
-      </Text>
+      <Caption style={styles.hint}>Listening pauses while the tone plays.</Caption>
     </Sheet>
   );
 }
