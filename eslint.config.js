@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 /** A layer may import only from the layers after it. */
 const LAYERS = ['screens', 'components', 'hooks', 'store', 'rules'];
@@ -37,6 +37,19 @@ const NO_FRAMEWORK = { regex: '^(@?react|@?expo|zustand)', message: 'rules/ is p
 module.exports = defineConfig([
   { ignores: ['**/dist', 'build', '**/.expo', 'android', 'ios', 'test-results'] },
   expoConfig,
+  {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
+    },
+  },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
-import { type ColorName, SIZE, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { type ColorName, TYPOGRAPHY } from '@/constants/theme';
 import { useFontScale } from '@/hooks/useFontScale';
 import { useAmountFormatter } from '@/hooks/useMoney';
 import type { Amount } from '@/rules/records/types';
 
-import { CARD_PADDING } from './ui/Card';
+import { useCardContentWidth } from './ui/Card';
 import { Text } from './ui/Text';
 
 /** An upper estimate of the mean character width of a bold amount, as a fraction of the font size. */
@@ -21,7 +20,7 @@ interface AmountTextProps {
 /** An amount inside a card. It shrinks to fit one line, because a number broken in two is easily misread. */
 export function AmountText({ amount, variant, color }: AmountTextProps): ReactNode {
   const text = useAmountFormatter()(amount);
-  const lineWidth = Math.min(useWindowDimensions().width, SIZE.column) - 2 * (SPACING.gutter + CARD_PADDING);
+  const lineWidth = useCardContentWidth();
   const fittingSize = lineWidth / (text.length * CHARACTER_WIDTH_EM * useFontScale());
   return (
     <Text

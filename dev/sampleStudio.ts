@@ -6,7 +6,7 @@ import { addPayment } from '@/rules/fees/commands';
 import { listArrears } from '@/rules/fees/ledger';
 import type { FeeType, Snapshot } from '@/rules/records/types';
 import { addMakeup } from '@/rules/schedule/commands';
-import { topUpLessons } from '@/rules/schedule/topUp';
+import { generateMissingLessons } from '@/rules/schedule/generateLessons';
 import { addStudent } from '@/rules/students/saveStudent';
 import { updateRecord } from '@/rules/studio/change';
 import { chainCommands, type Command } from '@/rules/studio/command';
@@ -113,7 +113,7 @@ export function createSampleStudio(currentTime: Date): Snapshot {
   const studentIds = studio.students.map((student) => student.id);
   runOnDay(
     today,
-    topUpLessons(),
+    generateMissingLessons(),
     markPastLessons,
     payMostFees,
     addMakeup({ studentId: studentIds[4], date: today, startTime: '18:30', durationMin: 45 }),

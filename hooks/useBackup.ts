@@ -1,6 +1,6 @@
-import { toMoment } from '@/rules/calendar/days';
 import { MAX_BACKUP_BYTES, MAX_BACKUP_MEGABYTES, serializeBackup } from '@/rules/backup/format';
 import { parseBackup } from '@/rules/backup/parseBackup';
+import { toMoment } from '@/rules/calendar/days';
 import type { Snapshot } from '@/rules/records/types';
 import type { Result } from '@/rules/result';
 import { toSnapshot } from '@/rules/studio/studio';

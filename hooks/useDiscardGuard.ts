@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 
 export interface DiscardGuard {
   /** True while an attempt to leave the screen awaits the user's answer. */
-  isAsking: boolean;
+  isConfirmationOpen: boolean;
   discardChanges: () => void;
   keepEditing: () => void;
   /** Runs `task`, and closes the screen without asking if it succeeds. Does nothing once the screen is closing. */
@@ -36,7 +36,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   }
 
   return {
-    isAsking: blockedAction !== undefined,
+    isConfirmationOpen: blockedAction !== undefined,
     discardChanges,
     keepEditing: () => setBlockedAction(undefined),
     closeAfter,

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { Route } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -49,6 +49,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           <Touchable
             key={route.key}
             role="tab"
+            // iOS has no trait for a tab, so VoiceOver would announce none.
+            accessibilityHint={
+              Platform.OS === 'ios' ? `Tab ${index + 1} of ${state.routes.length}` : undefined
+            }
             aria-label={route.name}
             aria-selected={isSelected}
             onPress={() => openTab(route)}

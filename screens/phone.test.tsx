@@ -51,7 +51,7 @@ test('the hardware back key asks before discarding a typed note', async () => {
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });
 
-test('two taps on Save during a slow write record one payment', async () => {
+test('two taps on Save before the write completes record one payment', async () => {
   const { storage } = await renderApp(records);
   await pressControl(/outstanding/);
   await pressControl(/^Fee:/);

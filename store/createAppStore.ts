@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Device } from '@/device/types';
 import { toMoment } from '@/rules/calendar/days';
-import { topUpLessons } from '@/rules/schedule/topUp';
+import { generateMissingLessons } from '@/rules/schedule/generateLessons';
 import { isEmptyChange } from '@/rules/studio/change';
 import type { Command, CommandContext } from '@/rules/studio/command';
 import { applyChange, createEmptySnapshot, toSnapshot, toStudio } from '@/rules/studio/studio';
@@ -24,9 +24,9 @@ function toLoadFailure(error: unknown): LoadFailure {
 export function createAppStore({ storage, locale, createId, readClock }: StoreDevice): AppStore {
   const enqueue = pLimit(1);
   /** Undefined until loaded, and again once another instance of the app has written to storage. */
-  let repository: Repository | undefined;
+  let cachedRepository: Repository | undefined;
   storage.addExternalWriteListener?.(() => {
-    repository = undefined;
+    cachedRepository = undefined;
   });
 
   function createContext(): CommandContext {
@@ -34,19 +34,19 @@ export function createAppStore({ storage, locale, createId, readClock }: StoreDe
   }
 
   async function openRepository(skipUnreadablePages = false): Promise<Repository> {
-    if (repository) return repository;
+    if (cachedRepository) return cachedRepository;
     const loaded = await loadStudio(storage, { defaultCurrency: locale.currency, skipUnreadablePages });
-    repository = loaded.repository;
+    cachedRepository = loaded.repository;
     store.setState({
       studio: loaded.studio,
       damagedParts: loaded.damagedParts,
-      hasQuarantine: repository.hasQuarantine(),
+      hasQuarantine: cachedRepository.hasQuarantine(),
     });
-    return repository;
+    return cachedRepository;
   }
 
   /** Runs `write` after all earlier writes. Resolves to false, after an error toast, if it fails. */
-  async function enqueueWrite(write: (target: Repository) => Promise<void>): Promise<boolean> {
+  async function enqueueWrite(write: (repository: Repository) => Promise<void>): Promise<boolean> {
     try {
       await enqueue(async () => write(await openRepository()));
       return true;
@@ -59,7 +59,7 @@ export function createAppStore({ storage, locale, createId, readClock }: StoreDe
 
   /** Updates the state first, so that the screen responds at once, and rolls it back if the save fails. */
   async function executeCommand(
-    target: Repository,
+    repository: Repository,
     command: Command,
     message?: SuccessMessage,
   ): Promise<void> {
@@ -68,7 +68,7 @@ export function createAppStore({ storage, locale, createId, readClock }: StoreDe
     const after = isEmptyChange(change) ? before : applyChange(before, change);
     store.setState({ studio: after });
     try {
-      await target.saveChange(change);
+      await repository.saveChange(change);
     } catch (error) {
       store.setState({ studio: before });
       throw error;
@@ -89,16 +89,17 @@ export function createAppStore({ storage, locale, createId, readClock }: StoreDe
       store.setState({ status: 'ready' });
     },
 
-    runCommand: (command, message) => enqueueWrite((target) => executeCommand(target, command, message)),
+    runCommand: (command, message) =>
+      enqueueWrite((repository) => executeCommand(repository, command, message)),
 
     updateSettings: (fields) =>
       actions.runCommand(({ settings }) => ({ settings: { ...settings, ...fields } })),
 
     importSnapshot: (snapshot) =>
-      enqueueWrite(async (target) => {
+      enqueueWrite(async (repository) => {
         const imported = toStudio(snapshot);
-        const studio = applyChange(imported, topUpLessons()(imported, createContext()));
-        await target.saveSnapshot(toSnapshot(studio));
+        const studio = applyChange(imported, generateMissingLessons()(imported, createContext()));
+        await repository.saveSnapshot(toSnapshot(studio));
         store.setState({ studio, damagedParts: [] });
         actions.showToast('Backup imported');
       }),
@@ -111,7 +112,7 @@ export function createAppStore({ storage, locale, createId, readClock }: StoreDe
 
     async resumeApp() {
       store.setState({ now: toMoment(readClock()) });
-      await actions.runCommand(topUpLessons());
+      await actions.runCommand(generateMissingLessons());
     },
 
     readQuarantine: () => enqueue(async () => (await openRepository()).readQuarantine()),

@@ -10,6 +10,9 @@ import type { QuarantinedText } from './persistence/repository';
 
 export type LoadFailure = 'newerVersion' | 'unreadablePage' | 'unreadableStorage';
 
+/** A collection, the settings or the manifest. */
+export type StoredPart = KeyNamespace;
+
 export interface Toast {
   text: string;
   kind: 'success' | 'error';
@@ -39,7 +42,7 @@ export interface AppState {
   studio: Studio;
   /** Refreshed once a minute. Commands read the device's clock instead. */
   now: Moment;
-  damagedParts: KeyNamespace[];
+  damagedParts: StoredPart[];
   hasQuarantine: boolean;
   toast: Toast | undefined;
   actions: Actions;

@@ -1,6 +1,6 @@
 import { toMoment } from '@/rules/calendar/days';
-import { listAllRecords } from '@/rules/studio/monthIndex';
 import { sortLessons } from '@/rules/schedule/lesson';
+import { listAllRecords } from '@/rules/studio/monthIndex';
 import { applyChange, createEmptySnapshot, toStudio } from '@/rules/studio/studio';
 
 /** A Thursday, in local time. */

@@ -9,7 +9,8 @@ import { parseAmount } from '@/rules/money/parseAmount';
 export function AmountField({ value, error, ...props }: TextFieldProps): ReactNode {
   const format = useMoneyFormat();
   const [isFocused, setIsFocused] = useState(false);
-  const isMasked = useAreAmountsHidden() && !isFocused && value !== '';
+  const areAmountsHidden = useAreAmountsHidden();
+  const isMasked = areAmountsHidden && !isFocused && value !== '';
 
   const parsed = parseAmount(value, format);
   const hint = parsed.ok ? `Read as ${formatAmount(parsed.value, format)}` : `In ${format.currency}`;
@@ -22,7 +23,8 @@ export function AmountField({ value, error, ...props }: TextFieldProps): ReactNo
       {...props}
       {...content}
       inputMode="decimal"
-      selectTextOnFocus
+      // On iOS, a selection made on the mask leaves the caret inside the revealed amount.
+      selectTextOnFocus={!areAmountsHidden}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
     />

@@ -12,7 +12,7 @@ export function DiscardSheet({
   guard,
   message = 'What you typed here will be lost.',
 }: DiscardSheetProps): ReactNode {
-  if (!guard.isAsking) return null;
+  if (!guard.isConfirmationOpen) return null;
   return (
     <ConfirmSheet
       title="Discard changes?"

@@ -2,7 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
-import { Screen, ScreenFooter, type ScreenProps } from '@/components/ui/Screen';
+import { Screen, type ScreenProps } from '@/components/ui/Screen';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { SPACING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import type { DiscardGuard } from '@/hooks/useDiscardGuard';

@@ -1,12 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
-import { RADIUS } from '@/constants/theme';
+import { RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 
 import { Touchable } from './Touchable';
 
-export const CARD_PADDING = 14;
+const CARD_PADDING = 14;
+
+/** Returns the width inside a card that spans the page. */
+export function useCardContentWidth(): number {
+  return Math.min(useWindowDimensions().width, SIZE.column) - 2 * (SPACING.gutter + CARD_PADDING);
+}
 
 interface CardProps extends ViewProps {
   /** Makes the whole card one button. */

@@ -4,9 +4,9 @@ import { Keyboard, Platform, StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { useToday } from '@/hooks/useAppStore';
-import { toDate, toMoment } from '@/rules/calendar/days';
+import { shiftDay, toDate, toMoment } from '@/rules/calendar/days';
 import { formatDay } from '@/rules/calendar/format';
-import { toMinutes } from '@/rules/calendar/times';
+import type { Day, Time } from '@/rules/calendar/types';
 
 import { Button } from './Button';
 import { type DateTimeFieldProps, Field, useInputBoxStyle } from './Field';
@@ -14,6 +14,15 @@ import { Icon } from './Icon';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/**
+ * Returns `time` on today, or on tomorrow if a daylight-saving change skips it today. The day must be a current
+ * one: for distant dates, the JavaScript engine and the native picker can disagree on the UTC offset.
+ */
+function toTimePickerDate(time: Time, today: Day): Date {
+  const date = new Date(`${today}T${time}`);
+  return toMoment(date).time === time ? date : new Date(`${shiftDay(today, 1)}T${time}`);
+}
 
 const MODES = {
   date: {
@@ -24,8 +33,7 @@ const MODES = {
   },
   time: {
     icon: 'time-outline',
-    // A fixed day without a daylight-saving transition, so that every time of day exists.
-    toPickerDate: (time: string): Date => new Date(2001, 5, 15, 0, toMinutes(time)),
+    toPickerDate: toTimePickerDate,
     fromPickerDate: (date: Date): string => toMoment(date).time,
     formatValue: (time: string): string => time,
   },
@@ -45,7 +53,7 @@ export function DateTimeField({ mode, value, onChange, label, hint, error }: Dat
 
   function openPicker(): void {
     Keyboard.dismiss();
-    const initialDate = value ? toPickerDate(value) : toDate(today);
+    const initialDate = value ? toPickerDate(value, today) : toDate(today);
     if (Platform.OS === 'android') {
       DateTimePickerAndroid.open({
         mode,

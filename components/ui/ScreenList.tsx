@@ -1,9 +1,9 @@
 import type { ReactNode, Ref } from 'react';
-import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
+import { FlatList, type FlatListProps, Platform, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
-import { useContentStyle } from './Screen';
+import { useContentStyle } from './ScreenScrollView';
 
 interface ScreenListProps<Item> extends FlatListProps<Item> {
   header?: ReactNode;
@@ -22,7 +22,9 @@ export function ScreenList<Item>({ header, footer, ...props }: ScreenListProps<I
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
+      // iOS insets the list for the keyboard. Android cannot, so there a drag closes the keyboard.
       automaticallyAdjustKeyboardInsets
+      keyboardDismissMode={Platform.OS === 'android' ? 'on-drag' : 'none'}
       initialNumToRender={8}
       maxToRenderPerBatch={4}
       windowSize={5}

@@ -12,7 +12,7 @@ import { Text } from './Text';
 const BASE_DURATION_MS = 2000;
 const DURATION_PER_CHARACTER_MS = 60;
 
-/** Shows the current toast at the top, where neither the keyboard nor a sheet covers it. Taps pass through. */
+/** Shows the current toast at the top, clear of the keyboard. Taps pass through. */
 export function ToastHost(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();

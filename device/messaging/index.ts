@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { Linking, Platform, Share } from 'react-native';
+import { Linking, Platform, Share, type ShareAction } from 'react-native';
 
 import { toDialableNumber } from '@/rules/text/phone';
 
@@ -19,10 +19,13 @@ export const messaging: Messaging = {
 
   async shareText(text) {
     try {
-      await Share.share({ message: text });
+      // react-native-web resolves to undefined.
+      const result: ShareAction | undefined = await Share.share({ message: text });
+      return result?.action === Share.dismissedAction ? 'dismissed' : 'shared';
     } catch (error) {
       // A browser reports a dismissed share sheet as an AbortError.
-      if (!(error instanceof Error && error.name === 'AbortError')) throw error;
+      if (error instanceof Error && error.name === 'AbortError') return 'dismissed';
+      throw error;
     }
   },
 

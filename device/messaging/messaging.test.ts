@@ -20,7 +20,12 @@ test('a call link dials the digits', async () => {
 });
 
 test('shareText opens the share sheet with the text', async () => {
-  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await messaging.shareText('Hello');
   expect(share).toHaveBeenCalledWith({ message: 'Hello' });
+});
+
+test('a dismissed share sheet is reported as such', async () => {
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
+  expect(await messaging.shareText('Hello')).toBe('dismissed');
 });

@@ -2,6 +2,7 @@
 export interface Messaging {
   openDialer(phone: string): Promise<void>;
   openSms(phone: string, body?: string): Promise<void>;
-  shareText(text: string): Promise<void>;
+  /** Android reports "shared" for a dismissed sheet too. */
+  shareText(text: string): Promise<'shared' | 'dismissed'>;
   copyText(text: string): Promise<void>;
 }

@@ -6,7 +6,7 @@ import {
 } from 'expo-audio';
 import { Linking } from 'react-native';
 
-import { enqueueSessionTask } from '@/device/speaker/audioSessionQueue';
+import { enqueueSessionTask } from '@/device/audioSessionQueue';
 import type { InputBuffer } from '@/rules/audio/types';
 
 import { detachOnAbort } from './detachOnAbort';

@@ -2,10 +2,10 @@ import { Asset } from 'expo-asset';
 import { type AudioStatus, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
 
+import { enqueueSessionTask } from '@/device/audioSessionQueue';
 import { decodeWav, encodeWav } from '@/rules/audio/wav';
 
 import { speaker } from '.';
-import { enqueueSessionTask } from './audioSessionQueue';
 
 const LOOP = Int16Array.of(1, 2, 3);
 const mockPlayers: MockAudioPlayer[] = [];

@@ -1,10 +1,10 @@
 import { type AudioPlayer, type AudioStatus, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { enqueueSessionTask } from '@/device/audioSessionQueue';
 import type { Pcm } from '@/rules/audio/types';
 import { encodeWav } from '@/rules/audio/wav';
 
-import { enqueueSessionTask } from './audioSessionQueue';
 import { createClickLoader } from './clickLoader';
 import type { Playback, PlaybackEndReason, Speaker } from './types';
 

@@ -1,6 +1,6 @@
 import type { Clicks, Pcm } from '@/rules/audio/types';
 
-/** `interrupted`: the system paused the output, as for a call or unplugged headphones. */
+/** `interrupted`: the system paused the output, as for a call. */
 export type PlaybackEndReason = 'interrupted' | 'failed';
 
 export interface Playback {

@@ -1,4 +1,4 @@
-/** A single `set` is atomic, and has no effect if it rejects. There is no atomic write of several keys. */
+/** Holds JSON texts. A single `set` is atomic, and has no effect if it rejects. */
 export interface KeyValueStorage {
   /** Resolves to null if `key` is absent, and rejects if it cannot be read. */
   get(key: string): Promise<string | null>;

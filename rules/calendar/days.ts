@@ -54,11 +54,11 @@ export function listDaysOfWeek(day: Day, weekStart: number): Day[] {
 }
 
 /** Returns the later of two days, or of two months. */
-export function getLater(first: string, second: string): string {
+export function getMaxDate(first: string, second: string): string {
   return first > second ? first : second;
 }
 
 /** Returns the earlier of two days, or of two months. */
-export function getEarlier(first: string, second: string): string {
+export function getMinDate(first: string, second: string): string {
   return first < second ? first : second;
 }

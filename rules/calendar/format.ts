@@ -10,7 +10,6 @@ const DAY_PATTERNS = {
   short: 'EEE d MMM',
   shortWithYear: 'EEE d MMM yyyy',
   long: 'EEEE d MMMM',
-  longWithYear: 'EEEE d MMMM yyyy',
   date: 'd MMMM yyyy',
 };
 const MONTH_PATTERNS = { initial: 'MMMMM', short: 'MMM', name: 'MMMM', long: 'MMMM yyyy' };

@@ -15,7 +15,7 @@ import {
 
 import { addPayment, adjustMonth, updatePayment } from './commands';
 import {
-  getHeadlineStatement,
+  getBadgeStatement,
   listArrears,
   listFeeHistory,
   listMonthlyIncome,
@@ -68,7 +68,7 @@ test('paying each outstanding row lowers the banner by that row’s amount', () 
 test('a student’s badge is that of the oldest outstanding month', () => {
   const student = buildStudent({ startDate: '2027-01-01' });
   const studio = buildStudio({ students: [student], payments: [buildPayment({ periodMonth: '2027-01' })] });
-  expect(getHeadlineStatement(studio, student, TEST_DAY)).toMatchObject({
+  expect(getBadgeStatement(studio, student, TEST_DAY)).toMatchObject({
     month: '2027-01',
     settlement: 'partial',
   });

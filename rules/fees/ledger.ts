@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit/math';
 import { weakMapMemoize } from 'reselect';
 
-import { getEarlier, getLater } from '@/rules/calendar/days';
+import { getMinDate, getMaxDate } from '@/rules/calendar/days';
 import { getMonth, listMonths, shiftMonth } from '@/rules/calendar/months';
 import type { Day, Month } from '@/rules/calendar/types';
 import type { Amount, Student } from '@/rules/records/types';
@@ -69,7 +69,7 @@ function listExplicitFeeMonths(student: Student): Month[] {
 
 const listChargeableMonths = weakMapMemoize(
   (students: readonly Student[], firstLessonMonth: Month, thisMonth: Month): readonly Month[] =>
-    listMonths(students.flatMap(listExplicitFeeMonths).reduce(getEarlier, firstLessonMonth), thisMonth),
+    listMonths(students.flatMap(listExplicitFeeMonths).reduce(getMinDate, firstLessonMonth), thisMonth),
 );
 
 const listMonthArrears = memoizeByMonth((studio, month, today): readonly Statement[] =>
@@ -86,7 +86,7 @@ export const listArrears = weakMapMemoize((studio: Studio, today: Day): readonly
 });
 
 /** Returns the statement of the student's oldest outstanding month, else of this month. */
-export function getHeadlineStatement(studio: Studio, student: Student, today: Day): Statement {
+export function getBadgeStatement(studio: Studio, student: Student, today: Day): Statement {
   const oldestOutstanding = listArrears(studio, today).find(
     (statement) => statement.student.id === student.id,
   );
@@ -101,7 +101,7 @@ export function listFeeHistory(studio: Studio, student: Student, today: Day): St
     ...listStudentRecords(studio.lessons, student.id).map((lesson) => getMonth(lesson.date)),
     ...listStudentRecords(studio.payments, student.id).map((payment) => payment.periodMonth),
   ];
-  return listMonths(recordedMonths.reduce(getEarlier), recordedMonths.reduce(getLater, thisMonth))
+  return listMonths(recordedMonths.reduce(getMinDate), recordedMonths.reduce(getMaxDate, thisMonth))
     .map((month) => getStatement(studio, student, month, today))
     .filter(
       ({ month, charge, adjustment, payments }) =>

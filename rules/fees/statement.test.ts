@@ -18,17 +18,19 @@ const mixedLessons = {
 };
 const shortLessons = { lessons: [1, 2, 3].map(() => buildLesson({ status: 'completed', durationMin: 50 })) };
 
-test.each([
-  ['2027-03-10', {}, {}, 0, 0, 200_000, 0, 'notDue'],
-  ['2027-03-11', {}, partPayment, 120_000, 80_000, 0, 0, 'partial'],
-  ['2027-03-02', {}, overpayment, 250_000, 0, 0, 50_000, 'paid'],
-  ['2027-03-31', HOURLY_TERMS, mixedLessons, 0, 0, 90_000, 0, 'notDue'],
-  ['2027-04-01', HOURLY_TERMS, mixedLessons, 0, 60_000, 30_000, 0, 'due'],
-  ['2027-04-01', { ...HOURLY_TERMS, feeAmount: 3333 }, shortLessons, 0, 8333, 0, 0, 'due'],
-])(
-  'worked example %#, on %s',
-  (today, fields, records, received, outstanding, scheduled, credit, settlement) => {
-    const expected = { received, outstanding, scheduled, credit, settlement };
+const oddRate = { ...HOURLY_TERMS, feeAmount: 3333 };
+
+test.each`
+  today           | fields          | records         | received   | outstanding | scheduled  | credit    | settlement
+  ${'2027-03-10'} | ${{}}           | ${{}}           | ${0}       | ${0}        | ${200_000} | ${0}      | ${'notDue'}
+  ${'2027-03-11'} | ${{}}           | ${partPayment}  | ${120_000} | ${80_000}   | ${0}       | ${0}      | ${'partial'}
+  ${'2027-03-02'} | ${{}}           | ${overpayment}  | ${250_000} | ${0}        | ${0}       | ${50_000} | ${'paid'}
+  ${'2027-03-31'} | ${HOURLY_TERMS} | ${mixedLessons} | ${0}       | ${0}        | ${90_000}  | ${0}      | ${'notDue'}
+  ${'2027-04-01'} | ${HOURLY_TERMS} | ${mixedLessons} | ${0}       | ${60_000}   | ${30_000}  | ${0}      | ${'due'}
+  ${'2027-04-01'} | ${oddRate}      | ${shortLessons} | ${0}       | ${8333}     | ${0}       | ${0}      | ${'due'}
+`(
+  'on $today, a worked example is $settlement with $outstanding outstanding',
+  ({ today, fields, records, ...expected }) => {
     expect(getMarchStatement(today, fields, records)).toMatchObject(expected);
   },
 );

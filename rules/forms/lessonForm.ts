@@ -14,8 +14,6 @@ export const timingFormSchema = v.object({
 });
 export type TimingFormValues = v.InferInput<typeof timingFormSchema>;
 
-export const defaultDurationFormSchema = v.object({ defaultDuration: durationInput });
-
 export const makeupFormSchema = v.object({
   studentId: v.pipe(v.string(), v.nonEmpty('Choose a student.')),
   ...timingFormSchema.entries,

@@ -1,6 +1,6 @@
 import type { Moment, Month } from '@/rules/calendar/types';
 import { sortEvents } from '@/rules/events/countdown';
-import { getHeadlineStatement } from '@/rules/fees/ledger';
+import { getBadgeStatement } from '@/rules/fees/ledger';
 import { getStatement, type Statement } from '@/rules/fees/statement';
 import type { Lesson, MessageKind, Student, StudentEvent } from '@/rules/records/types';
 import { findNextLesson, listLessonsWithNotes } from '@/rules/schedule/queries';
@@ -52,7 +52,7 @@ export function findMessageTopics(
   const lesson = origin.lessonKey && findLesson(studio, origin.lessonKey);
   const statement = origin.month
     ? getStatement(studio, student, origin.month, now.day)
-    : getHeadlineStatement(studio, student, now.day);
+    : getBadgeStatement(studio, student, now.day);
   const summaryCandidates = lesson
     ? [lesson]
     : listLessonsWithNotes(studio, student.id).filter(({ date }) => date <= now.day);

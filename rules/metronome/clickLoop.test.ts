@@ -1,7 +1,6 @@
+import * as fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-
-import * as fc from 'fast-check';
 
 import { OUTPUT_SAMPLE_RATE } from '@/rules/audio/pcm';
 import type { Pcm } from '@/rules/audio/types';

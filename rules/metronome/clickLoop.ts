@@ -8,7 +8,7 @@ export type TimeSignature = (typeof TIME_SIGNATURES)[number];
 export const BEATS_PER_BAR: Record<TimeSignature, number> = { '2/4': 2, '3/4': 3, '4/4': 4, '6/8': 6 };
 
 /** Silence before the first click, so that neither the output's start-up nor the loop's seam cuts into it. */
-export const LEAD_IN_SECONDS = 0.05;
+const LEAD_IN_SECONDS = 0.05;
 
 export interface Rhythm {
   bpm: number;

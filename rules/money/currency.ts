@@ -2,14 +2,15 @@
  * ISO 4217 minor units, for the currencies that do not have two. This table is part of the storage
  * format: `Intl` is not used because its digits vary between engines, which would rescale stored amounts.
  */
-const CODES_BY_DECIMAL_COUNT = {
-  0: 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX UYI VND VUV XAF XOF XPF',
-  3: 'BHD IQD JOD KWD LYD OMR TND',
-};
+// prettier-ignore
+const ZERO_DECIMAL_CURRENCIES = [
+  'BIF', 'CLP', 'DJF', 'GNF', 'ISK', 'JPY', 'KMF', 'KRW', 'PYG', 'RWF', 'UGX', 'UYI', 'VND', 'VUV', 'XAF', 'XOF', 'XPF',
+];
+const THREE_DECIMAL_CURRENCIES = ['BHD', 'IQD', 'JOD', 'KWD', 'LYD', 'OMR', 'TND'];
 
 export function getDecimalCount(currency: string): number {
-  if (CODES_BY_DECIMAL_COUNT[0].includes(currency)) return 0;
-  if (CODES_BY_DECIMAL_COUNT[3].includes(currency)) return 3;
+  if (ZERO_DECIMAL_CURRENCIES.includes(currency)) return 0;
+  if (THREE_DECIMAL_CURRENCIES.includes(currency)) return 3;
   return 2;
 }
 

@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit/array';
 
-import { DAYS_PER_WEEK, getLater, getWeekday, shiftDay } from '@/rules/calendar/days';
+import { DAYS_PER_WEEK, getMaxDate, getWeekday, shiftDay } from '@/rules/calendar/days';
 import { formatDay, formatTimeRange, formatWeekday } from '@/rules/calendar/format';
 import { listWeekdayOccurrences } from '@/rules/calendar/months';
 import { MINUTES_PER_DAY, toMinutes } from '@/rules/calendar/times';
@@ -8,9 +8,9 @@ import type { Day } from '@/rules/calendar/types';
 import type { Lesson, LessonTiming } from '@/rules/records/types';
 import { getStudent, type Studio } from '@/rules/studio/studio';
 
+import { getWindowEnd } from './generateLessons';
 import { listLessonsOnDay } from './queries';
 import type { SlotTiming } from './slots';
-import { getWindowEnd } from './topUp';
 
 type TimeSpan = Pick<LessonTiming, 'startTime' | 'durationMin'>;
 
@@ -70,7 +70,7 @@ export function listSlotWarnings(studio: Studio, draft: SlotDraft, today: Day): 
   const { timing, otherTimings, studentId, startDate } = draft;
   const days = listWeekdayOccurrences(
     timing.weekday,
-    getLater(startDate, today),
+    getMaxDate(startDate, today),
     getWindowEnd(startDate, today),
   );
 

@@ -1,4 +1,4 @@
-import { getDayOfMonth, getLater, toDay } from '@/rules/calendar/days';
+import { getDayOfMonth, getMaxDate, toDay } from '@/rules/calendar/days';
 import { getMonth } from '@/rules/calendar/months';
 import type { Day, Month } from '@/rules/calendar/types';
 import { BILLING_DAY_RANGE } from '@/rules/records/limits';
@@ -11,7 +11,7 @@ export function getDefaultBillingDay(startDate: Day): number {
 
 /** Never precedes the month of `createdAt`, so that an old `startDate` creates no debt. */
 export function getDefaultBillFrom(startDate: Day, createdAt: string): Month {
-  return getMonth(getLater(startDate, toDay(new Date(createdAt))));
+  return getMonth(getMaxDate(startDate, toDay(new Date(createdAt))));
 }
 
 /** Once this is true, `billFrom` no longer follows `startDate`. */

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { listArrears } from '@/rules/fees/ledger';
-import { topUpLessons } from '@/rules/schedule/topUp';
+import { generateMissingLessons } from '@/rules/schedule/generateLessons';
 import { toSnapshot, toStudio } from '@/rules/studio/studio';
 import { snapshotArbitrary } from '@/test/arbitraries';
 import { applyCommand, buildSlot, buildStudent, buildStudio, listLessons } from '@/test/builders';
@@ -24,7 +24,7 @@ function listOwedMonths(studio) {
 }
 
 test('an archived student keeps past lessons and gets no new ones', () => {
-  const studio = applyCommand(createArchivedStudio(), topUpLessons(), RESTORE_TIME);
+  const studio = applyCommand(createArchivedStudio(), generateMissingLessons(), RESTORE_TIME);
   expect(listLessons(studio).map((lesson) => lesson.date)).toEqual(['2027-03-01', '2027-03-08']);
 });
 

@@ -1,9 +1,9 @@
 import { getMonth, listMonths } from '@/rules/calendar/months';
 import { adjustMonth } from '@/rules/fees/commands';
 import { getTerms } from '@/rules/fees/terms';
+import { generateMissingLessons } from '@/rules/schedule/generateLessons';
 import { isFuture, isUntouched } from '@/rules/schedule/lesson';
 import { listOpenSlots } from '@/rules/schedule/slots';
-import { topUpLessons } from '@/rules/schedule/topUp';
 import { deleteRecord, updateRecord } from '@/rules/studio/change';
 import { chainCommands, type Command } from '@/rules/studio/command';
 import { filterByStudent, listStudentRecords } from '@/rules/studio/monthIndex';
@@ -43,11 +43,19 @@ function markRestored(studentId: string): Command {
 }
 
 export function archiveStudent(studentId: string, options: ArchiveOptions): Command {
-  return chainCommands(topUpLessons(studentId), markArchived(studentId), applyWaiver(studentId, options));
+  return chainCommands(
+    generateMissingLessons(studentId),
+    markArchived(studentId),
+    applyWaiver(studentId, options),
+  );
 }
 
 export function restoreStudent(studentId: string, options: ArchiveOptions): Command {
-  return chainCommands(markRestored(studentId), applyWaiver(studentId, options), topUpLessons(studentId));
+  return chainCommands(
+    markRestored(studentId),
+    applyWaiver(studentId, options),
+    generateMissingLessons(studentId),
+  );
 }
 
 /** Deletes the student with every record that refers to them. */

@@ -1,13 +1,13 @@
-import { getLater } from '@/rules/calendar/days';
+import { getMaxDate } from '@/rules/calendar/days';
 import { getDayInMonth, getMonth } from '@/rules/calendar/months';
 import type { Day, Moment, Month } from '@/rules/calendar/types';
 import { addPayment } from '@/rules/fees/commands';
 import { computeStatement } from '@/rules/fees/statement';
 import { areTermsEqual, freezeTermsBefore } from '@/rules/fees/terms';
 import type { FeeTerms, Student } from '@/rules/records/types';
+import { generateMissingLessons } from '@/rules/schedule/generateLessons';
 import { isUntouched } from '@/rules/schedule/lesson';
 import { listOpenSlots, replaceSlots, type SlotTiming } from '@/rules/schedule/slots';
-import { topUpLessons } from '@/rules/schedule/topUp';
 import { deleteRecord, insertRecord, updateRecord } from '@/rules/studio/change';
 import { chainCommands, type Command } from '@/rules/studio/command';
 import { listStudentRecords } from '@/rules/studio/monthIndex';
@@ -45,8 +45,8 @@ export function addStudent({ fields, slots, isAlreadyPaid }: StudentInput): Comm
     const thisMonth = getMonth(now.day);
     const commands: Command[] = [
       () => ({ students: [insertRecord(student)] }),
-      replaceSlots(student.id, slots, getLater(student.startDate, getDayInMonth(thisMonth, 1))),
-      topUpLessons(student.id),
+      replaceSlots(student.id, slots, getMaxDate(student.startDate, getDayInMonth(thisMonth, 1))),
+      generateMissingLessons(student.id),
     ];
     if (isAlreadyPaid && isOverdueOnEntry(fields, now)) {
       commands.push(
@@ -69,7 +69,7 @@ function moveStartDate(studentId: string, startDate: Day): Command {
     const previousStartDate = getStudent(studio, studentId).startDate;
     if (startDate === previousStartDate) return {};
 
-    const validFrom = getLater(startDate, now.day);
+    const validFrom = getMaxDate(startDate, now.day);
     const slotsToExtend = listOpenSlots(studio, studentId).filter(
       (slot) => startDate < previousStartDate && validFrom < slot.validFrom,
     );
@@ -97,10 +97,10 @@ export function updateStudent(studentId: string, { fields, slots, feeChangeMonth
   return (studio, context) =>
     chainCommands(
       // A closed slot generates nothing, so any gap is filled before slots are replaced.
-      topUpLessons(studentId),
+      generateMissingLessons(studentId),
       moveStartDate(studentId, fields.startDate),
       updateStudentFields(studentId, fields, feeChangeMonth),
       replaceSlots(studentId, slots, context.now.day),
-      topUpLessons(studentId),
+      generateMissingLessons(studentId),
     )(studio, context);
 }

@@ -31,7 +31,7 @@ export function clampToScale(cents: number): number {
 }
 
 /** Compares whole cents, so that the verdict agrees with the displayed figure. */
-export function getVerdict(cents: number, toleranceCents = IN_TUNE_CENTS): Verdict {
+function getVerdict(cents: number, toleranceCents = IN_TUNE_CENTS): Verdict {
   if (Math.round(Math.abs(cents)) <= toleranceCents) return 'inTune';
   return cents < 0 ? 'flat' : 'sharp';
 }

@@ -3,9 +3,11 @@ import { type ReactNode, useState } from 'react';
 
 import { HideAmountsButton } from '@/components/HideAmountsButton';
 import { MonthSelector } from '@/components/MonthSelector';
-import { SegmentedControl, toChoices } from '@/components/ui/ChoiceChips';
 import { IconButton } from '@/components/ui/IconButton';
-import { Screen, ScreenToolbar } from '@/components/ui/Screen';
+import { toChoices } from '@/components/ui/RadioGroup';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenToolbar } from '@/components/ui/ScreenToolbar';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToday } from '@/hooks/useAppStore';
 import { getMonth } from '@/rules/calendar/months';

@@ -31,7 +31,7 @@ export function LoadFailureScreen({ failure }: { failure: LoadFailure }): ReactN
       {isConfirming && (
         <ConfirmSheet
           title="Open without them?"
-          message="The unreadable records are set aside, not erased, but they will no longer count in your schedule or ledger. Importing a backup brings them back."
+          message="The unreadable records are set aside, and will no longer count in your schedule or ledger. Importing a backup brings them back."
           confirmLabel="Set aside and open"
           isDestructive
           onConfirm={() => loadRecords({ skipUnreadablePages: true })}

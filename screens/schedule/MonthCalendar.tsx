@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LessonRow } from '@/components/LessonRow';
-import { ScreenScrollView } from '@/components/ui/Screen';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';

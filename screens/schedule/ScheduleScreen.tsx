@@ -3,9 +3,11 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MonthSelector } from '@/components/MonthSelector';
-import { SegmentedControl, toChoices } from '@/components/ui/ChoiceChips';
 import { IconButton } from '@/components/ui/IconButton';
-import { Screen, ScreenToolbar } from '@/components/ui/Screen';
+import { toChoices } from '@/components/ui/RadioGroup';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenToolbar } from '@/components/ui/ScreenToolbar';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { useSettings, useToday } from '@/hooks/useAppStore';

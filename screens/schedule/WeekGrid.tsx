@@ -3,7 +3,7 @@ import { type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ScreenScrollView } from '@/components/ui/Screen';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { useStudio, useToday } from '@/hooks/useAppStore';

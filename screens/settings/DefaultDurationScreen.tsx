@@ -5,7 +5,7 @@ import { FormField } from '@/components/form/FormField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useActions, useSettings } from '@/hooks/useAppStore';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { defaultDurationFormSchema } from '@/rules/forms/lessonForm';
+import { defaultDurationFormSchema } from '@/rules/forms/settingsForm';
 
 export function DefaultDurationScreen(): ReactNode {
   const { defaultDuration } = useSettings();

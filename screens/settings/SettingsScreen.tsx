@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { WeekdayField } from '@/components/form/WeekdayField';
 import { NavRow } from '@/components/ui/NavRow';
-import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useActions, useSettings } from '@/hooks/useAppStore';
 import { formatCurrencyName } from '@/rules/money/currencyList';

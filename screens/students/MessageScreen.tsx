@@ -5,8 +5,9 @@ import { InputScreen } from '@/components/form/InputScreen';
 import { StudentCard } from '@/components/StudentCard';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { ChoiceChips, toChoices } from '@/components/ui/ChoiceChips';
+import { ChoiceGrid } from '@/components/ui/ChoiceGrid';
 import { Notice } from '@/components/ui/Notice';
+import { toChoices } from '@/components/ui/RadioGroup';
 import { TextField } from '@/components/ui/TextField';
 import { useActions } from '@/hooks/useAppStore';
 import { useDevice } from '@/hooks/useDevice';
@@ -45,8 +46,12 @@ export function MessageScreen({ route }: RootScreenProps<'Message'>): ReactNode 
   const text = draft.content?.text ?? '';
   const isEmpty = text.trim() === '';
 
-  function shareMessage(): Promise<void> {
-    return messaging.shareText(text).then(draft.markSent, () => setHasSendFailed(true));
+  async function shareMessage(): Promise<void> {
+    try {
+      if ((await messaging.shareText(text)) === 'shared') draft.markSent();
+    } catch {
+      setHasSendFailed(true);
+    }
   }
 
   function sendSms(recipient: string): Promise<void> {
@@ -99,8 +104,8 @@ export function MessageScreen({ route }: RootScreenProps<'Message'>): ReactNode 
         student={student}
         detail={[student.parentName, phone || 'No phone number saved'].filter(Boolean).join(' · ')}
       />
-      <ChoiceChips
-        isTwoColumn
+      <ChoiceGrid
+        columnCount={2}
         label="Template"
         choices={TEMPLATE_CHOICES}
         value={draft.kind}

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { SegmentedControl } from '@/components/ui/ChoiceChips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { Screen, ScreenToolbar } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { ScreenList } from '@/components/ui/ScreenList';
+import { ScreenToolbar } from '@/components/ui/ScreenToolbar';
 import { SearchField } from '@/components/ui/SearchField';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useAppStore } from '@/hooks/useAppStore';
 import type { Student } from '@/rules/records/types';
 import { listStudents, searchStudents, type StudentFilter } from '@/rules/students/search';

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { sumBy } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useActions, useAppStore, useStudio, useToday } from '@/hooks/useAppStore';
 import { useAmountFormatter } from '@/hooks/useMoney';
-import { listArrears } from '@/rules/fees/ledger';
+import { listArrears, sumStatements } from '@/rules/fees/ledger';
 import { listUnmarkedLessons } from '@/rules/fees/unmarkedLessons';
 import { formatCount } from '@/rules/text/formatCount';
-import type { KeyNamespace } from '@/store/persistence/layout';
+import type { StoredPart } from '@/store/types';
 
-const DAMAGED_PART_LABELS: Record<KeyNamespace, string> = {
+const DAMAGED_PART_LABELS: Record<StoredPart, string> = {
   students: 'students, with their lessons and payments',
   slots: 'weekly times',
   lessons: 'lessons',
@@ -47,7 +46,7 @@ export function OutstandingBanner(): ReactNode {
   const arrears = listArrears(useStudio(), useToday());
   if (arrears.length === 0) return null;
 
-  const total = sumBy(arrears, (statement) => statement.outstanding);
+  const total = sumStatements(arrears).outstanding;
   return (
     <Notice
       icon="wallet-outline"

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { NavRow } from '@/components/ui/NavRow';
-import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { useAppStore, useSettings } from '@/hooks/useAppStore';
 import { formatCount } from '@/rules/text/formatCount';
 import type { ToolsRoutes } from '@/screens/routes';

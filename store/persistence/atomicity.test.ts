@@ -52,7 +52,7 @@ async function runAndRestart(operation, shouldFailWrite = (_writeIndex) => false
 
 const FAULTS = [
   ['one write fails', (faultIndex) => (writeIndex) => writeIndex === faultIndex],
-  ['the app dies', (faultIndex) => (writeIndex) => writeIndex >= faultIndex],
+  ['the app crashes', (faultIndex) => (writeIndex) => writeIndex >= faultIndex],
 ];
 
 beforeAll(() => {
@@ -85,6 +85,14 @@ describe.each([
       }
     });
 
+    test('losing the manifest as well still gives one whole state', async () => {
+      for (const { storage, oldRecords } of runs) {
+        const damagedStorage = createMemoryStorage(storage.entries);
+        damagedStorage.entries.delete(MANIFEST_KEY);
+        expect([oldRecords, newRecords]).toContainEqual((await launchStore(damagedStorage)).getRecords());
+      }
+    });
+
     test('memory matches storage', () => {
       for (const { store, restartedStore } of runs)
         expect(store.getRecords()).toEqual(restartedStore.getRecords());
@@ -114,10 +122,13 @@ describe.each([
   });
 });
 
-test.each(range(4))('a first launch that dies at write %i is followed by a clean one', async (faultIndex) => {
-  const storage = createMemoryStorage();
-  storage.shouldFailWrite = (writeIndex) => writeIndex >= faultIndex;
-  await launchStore(storage);
-  const store = await launchStore(createMemoryStorage(storage.entries));
-  expect(store.getState()).toMatchObject({ status: 'ready', damagedParts: [] });
-});
+test.each(range(4))(
+  'a first launch that crashes at write %i is followed by a clean one',
+  async (faultIndex) => {
+    const storage = createMemoryStorage();
+    storage.shouldFailWrite = (writeIndex) => writeIndex >= faultIndex;
+    await launchStore(storage);
+    const store = await launchStore(createMemoryStorage(storage.entries));
+    expect(store.getState()).toMatchObject({ status: 'ready', damagedParts: [] });
+  },
+);

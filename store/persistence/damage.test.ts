@@ -126,6 +126,18 @@ test.each([
   expect((await launchStore(storage)).getRecords()).toEqual(originalRecords);
 });
 
+test('a record with an unknown studentId is damage', async () => {
+  storage.entries.set(findKey('payments'), JSON.stringify([buildPayment({ studentId: 'unknown' })]));
+  expect((await launchStore(storage)).getState().damagedParts).toEqual(['payments']);
+});
+
+test('rebuilding the manifest does not load quarantined pages', async () => {
+  truncateValue('students');
+  await (await launchStore(storage)).importSnapshot({ ...originalRecords, payments: [] });
+  truncateValue('manifest');
+  expect((await launchStore(storage)).getRecords().payments).toEqual([]);
+});
+
 test('a newer layout is refused, untouched', async () => {
   storage.entries.set(MANIFEST_KEY, '{"version":2}');
   const originalEntries = new Map(storage.entries);

@@ -6,6 +6,8 @@ import { COLLECTION_NAMES, type CollectionName } from '@/rules/records/types';
 export const LAYOUT_VERSION = 1;
 export const MANIFEST_KEY = 'ledgerline:manifest';
 export const JOURNAL_KEY = 'ledgerline:journal';
+/** A copy of the manifest's `quarantinedKeys`, read only to rebuild a lost manifest. */
+export const QUARANTINE_KEY = 'ledgerline:quarantine';
 
 /** The settings are stored as a table with one record. */
 export type TableName = CollectionName | 'settings';
@@ -51,6 +53,10 @@ export function parseManifest(text: string | null): Manifest | undefined {
 
 export function parseJournal(text: string | null): Journal | undefined {
   return parseJson(journalSchema, text);
+}
+
+export function parseKeyList(text: string | null): string[] {
+  return parseJson(keysSchema, text) ?? [];
 }
 
 export function isNewerLayout(manifestText: string | null): boolean {

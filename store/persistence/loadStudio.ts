@@ -20,7 +20,7 @@ import {
 import { parsePage } from './parsePage';
 import { createEmptyManifest, hasStoredPages, rebuildManifest } from './rebuildManifest';
 import { Repository } from './repository';
-import { type Salvage, salvagePages } from './salvage';
+import { listTablesWithOrphans, type Salvage, salvagePages } from './salvage';
 import { type Page, Table } from './table';
 import { collectGarbage } from './transaction';
 
@@ -111,6 +111,7 @@ export async function loadStudio(storage: KeyValueStorage, options: LoadOptions)
   const { pages, damagedKeys, damagedTables } = await readPages(storage, manifest, options);
 
   const damagedParts: KeyNamespace[] = isRebuilt ? [...damagedTables, 'manifest'] : [...damagedTables];
+  if (damagedParts.length === 0) damagedParts.push(...listTablesWithOrphans(pages));
   const isDamaged = damagedParts.length > 0;
   const salvage: Salvage = isDamaged
     ? salvagePages(pages)

@@ -38,11 +38,16 @@ test('no value passes 1 MB when notes grow to their limit', async () => {
   expect(Math.max(...byteCounts)).toBeLessThan(1_000_000);
 });
 
-test('a chip tap in a large studio is one write', async () => {
-  const storage = await createStorageWithLessons(9000);
+test('a chip tap in a large studio writes under 1/50 of the lessons', async () => {
+  const storage = await createStorageWithLessons(20_000);
   const store = await launchStore(storage);
-  await store.runCommand(cycleLessonStatus(store.getRecords().lessons[4000]));
-  expect(storage.writeCount).toBe(1);
+  const { lessons } = store.getRecords();
+  const setValue = jest.spyOn(storage, 'set');
+
+  await store.runCommand(cycleLessonStatus(lessons[4000]));
+
+  expect(setValue).toHaveBeenCalledTimes(1);
+  expect(setValue.mock.lastCall[1].length).toBeLessThan(JSON.stringify(lessons).length / 50);
 });
 
 test('any sequence of inserts, updates and deletes is read back', async () => {

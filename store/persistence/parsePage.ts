@@ -5,18 +5,24 @@ import type { TableName } from './layout';
 type UncheckedRecord = Record<string, unknown>;
 
 /**
- * A page is written in one piece, so damage shows as invalid JSON. These checks catch foreign JSON as well;
- * validating every field would take several times as long as the rest of the launch.
+ * A page is written in one piece, so damage nearly always shows as invalid JSON. These checks add the fields that
+ * indexing and fees depend on; validating every field would take several times as long as the rest of the launch.
  */
 const SHAPE_CHECKS: Record<TableName, (record: UncheckedRecord) => boolean> = {
-  students: (record) => typeof record.name === 'string' && typeof record.startDate === 'string',
-  slots: (record) => typeof record.studentId === 'string' && typeof record.validFrom === 'string',
-  lessons: (record) => typeof record.studentId === 'string' && typeof record.date === 'string',
-  payments: (record) => typeof record.amount === 'number' && typeof record.periodMonth === 'string',
-  events: (record) => typeof record.studentId === 'string' && typeof record.date === 'string',
-  todos: (record) => typeof record.text === 'string',
-  messageTemplates: (record) => typeof record.body === 'string',
-  settings: (record) => typeof record.currency === 'string',
+  students: ({ name, startDate, feeAmount, billingDay }) =>
+    typeof name === 'string' &&
+    typeof startDate === 'string' &&
+    typeof feeAmount === 'number' &&
+    typeof billingDay === 'number',
+  slots: ({ studentId, validFrom }) => typeof studentId === 'string' && typeof validFrom === 'string',
+  lessons: ({ studentId, date, durationMin }) =>
+    typeof studentId === 'string' && typeof date === 'string' && typeof durationMin === 'number',
+  payments: ({ studentId, amount, periodMonth }) =>
+    typeof studentId === 'string' && typeof amount === 'number' && typeof periodMonth === 'string',
+  events: ({ studentId, date }) => typeof studentId === 'string' && typeof date === 'string',
+  todos: ({ text }) => typeof text === 'string',
+  messageTemplates: ({ body }) => typeof body === 'string',
+  settings: ({ currency }) => /^[A-Z]{3}$/.test(String(currency)),
 };
 
 /** Returns the records of a page, or undefined if `text` is damaged. */

@@ -1,3 +1,4 @@
+import { difference, union } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 
 import type { KeyValueStorage } from '@/device/storage/types';
@@ -8,6 +9,8 @@ import {
   LAYOUT_VERSION,
   type Manifest,
   mapTables,
+  parseKeyList,
+  QUARANTINE_KEY,
   TABLE_NAMES,
 } from './layout';
 
@@ -55,7 +58,15 @@ export async function hasStoredPages(storage: KeyValueStorage): Promise<boolean>
 /** Builds a manifest from the pages that exist, to replace a damaged or missing one. */
 export async function rebuildManifest(storage: KeyValueStorage, currency: string): Promise<Manifest> {
   const manifest = createEmptyManifest(currency);
-  for (const name of TABLE_NAMES) manifest.pageKeys[name] = await probeKeys(storage, name, FULL_PROBE_SIZE);
-  manifest.quarantinedKeys = await probeKeys(storage, 'manifest', QUICK_PROBE_SIZE);
+  manifest.quarantinedKeys = union(
+    parseKeyList(await storage.get(QUARANTINE_KEY)),
+    await probeKeys(storage, 'manifest', QUICK_PROBE_SIZE),
+  );
+  for (const name of TABLE_NAMES) {
+    manifest.pageKeys[name] = difference(
+      await probeKeys(storage, name, FULL_PROBE_SIZE),
+      manifest.quarantinedKeys,
+    );
+  }
   return manifest;
 }

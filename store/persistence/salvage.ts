@@ -16,6 +16,19 @@ export interface Salvage {
   change: Change;
 }
 
+function createOrphanCheck(
+  studentIds: ReadonlySet<string>,
+): (record: Identified & { studentId?: string }) => boolean {
+  return ({ studentId }) => studentId !== undefined && !studentIds.has(studentId);
+}
+
+export function listTablesWithOrphans(pages: Record<TableName, Page[]>): TableName[] {
+  const isOrphan = createOrphanCheck(
+    new Set(pages.students.flatMap((page) => page.records).map(({ id }) => id)),
+  );
+  return TABLE_NAMES.filter((name) => pages[name].some((page) => page.records.some(isOrphan)));
+}
+
 /** Recreates each missing slot as a closed one, so that an export of the salvaged records can be imported. */
 function recreateMissingSlots(lessons: Lesson[], slotIds: ReadonlySet<string>): Slot[] {
   return uniqBy(lessons, (lesson) => lesson.slotId).flatMap((lesson) => {
@@ -42,8 +55,7 @@ export function salvagePages(pages: Record<TableName, Page[]>): Salvage {
   const rejectedKeys: string[] = [];
 
   // "students" is the first table, so `keptIds.students` is complete before a reference to it is checked.
-  const isOrphan = ({ studentId }: Identified & { studentId?: string }): boolean =>
-    studentId !== undefined && !keptIds.students.has(studentId);
+  const isOrphan = createOrphanCheck(keptIds.students);
 
   for (const name of TABLE_NAMES) {
     for (const page of pages[name]) {

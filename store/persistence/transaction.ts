@@ -9,6 +9,7 @@ import {
   MANIFEST_KEY,
   parseJournal,
   parseManifest,
+  QUARANTINE_KEY,
 } from './layout';
 
 export interface Transaction {
@@ -19,18 +20,20 @@ export interface Transaction {
   manifest: Manifest;
 }
 
+async function hasCommitted(storage: KeyValueStorage, journal: Journal): Promise<boolean> {
+  const manifest = parseManifest(await storage.get(MANIFEST_KEY));
+  if (manifest) return manifest.revision === journal.revision;
+  // Without a manifest, the old state is whole unless the removal of its pages has begun.
+  const supersededTexts = await Promise.all(journal.supersededKeys.map((key) => storage.get(key)));
+  return supersededTexts.includes(null);
+}
+
 /** Removes the garbage of the last transaction: its superseded pages if it committed, else its staged pages. */
 export async function collectGarbage(storage: KeyValueStorage): Promise<void> {
   const journal = parseJournal(await storage.get(JOURNAL_KEY));
   if (!journal) return;
-
-  const manifestText = await storage.get(MANIFEST_KEY);
-  const manifest = parseManifest(manifestText);
-  // A damaged manifest does not tell whether the transaction committed, so no page is removed.
-  if (manifest || manifestText === null) {
-    const garbageKeys = manifest?.revision === journal.revision ? journal.supersededKeys : journal.stagedKeys;
-    for (const key of garbageKeys) await storage.remove(key);
-  }
+  const garbageKeys = (await hasCommitted(storage, journal)) ? journal.supersededKeys : journal.stagedKeys;
+  for (const key of garbageKeys) await storage.remove(key);
   await storage.remove(JOURNAL_KEY);
 }
 
@@ -51,5 +54,8 @@ export async function commitTransaction(storage: KeyValueStorage, transaction: T
   } finally {
     // The outcome is already decided. If collection fails, the journal remains for the next attempt.
     await collectGarbage(storage).catch(noop);
+  }
+  if (manifest.quarantinedKeys.length > 0) {
+    await storage.set(QUARANTINE_KEY, JSON.stringify(manifest.quarantinedKeys)).catch(noop);
   }
 }

@@ -14,7 +14,7 @@ export function createFakeDevice(overrides = {}) {
     messaging: {
       openDialer: jest.fn().mockResolvedValue(undefined),
       openSms: jest.fn().mockResolvedValue(undefined),
-      shareText: jest.fn().mockResolvedValue(undefined),
+      shareText: jest.fn().mockResolvedValue('shared'),
       copyText: jest.fn().mockResolvedValue(undefined),
     },
     microphone: createFakeMicrophone(),

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
-import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SPACING } from '@/constants/theme';
 import { useMetronome } from '@/hooks/metronome/MetronomeProvider';
 import { useTapTempo } from '@/hooks/metronome/useTapTempo';

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { ChoiceGrid } from '@/components/ui/ChoiceGrid';
+import type { Choice } from '@/components/ui/RadioGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useActions, useSettings } from '@/hooks/useAppStore';
@@ -7,9 +9,7 @@ import { TUNER_PRESETS, type TunerPreset } from '@/rules/records/types';
 import { getNoteName, type NamingSettings } from '@/rules/tuning/names';
 import { PRESETS } from '@/rules/tuning/presets';
 
-import { ChoiceGrid, type GridChoice } from './ChoiceGrid';
-
-function createPresetChoice(tunerPreset: TunerPreset, settings: NamingSettings): GridChoice<TunerPreset> {
+function createPresetChoice(tunerPreset: TunerPreset, settings: NamingSettings): Choice<TunerPreset> {
   const { name, strings } = PRESETS[tunerPreset];
   const steps = strings.map((note) => getNoteName(note, { ...settings, tunerPreset }).step);
   return { value: tunerPreset, label: name, caption: steps.join(' ') || 'Any note' };

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { ChoiceChips, toChoices } from '@/components/ui/ChoiceChips';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { toChoices } from '@/components/ui/RadioGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { useActions, useSettings } from '@/hooks/useAppStore';
 import type { AccidentalStyle, NoteNaming, Transposition } from '@/rules/records/types';

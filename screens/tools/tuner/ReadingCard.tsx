@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Card, CARD_PADDING } from '@/components/ui/Card';
+import { Card, useCardContentWidth } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { SplitRow } from '@/components/ui/SplitRow';
 import { Text } from '@/components/ui/Text';
-import { RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { RADIUS, SPACING } from '@/constants/theme';
 import { useSettings } from '@/hooks/useAppStore';
 import { useColors } from '@/hooks/useColors';
 import { useIsCompact } from '@/hooks/useIsCompact';
@@ -32,8 +32,8 @@ const VERDICT_ICONS: Record<Verdict, IconName> = {
 const MAX_DIAL_HEIGHT_RATIO = 0.28;
 
 function useDialScale(): number {
-  const { width, height } = useWindowDimensions();
-  const availableWidth = Math.min(width, SIZE.column) - 2 * (SPACING.gutter + CARD_PADDING);
+  const { height } = useWindowDimensions();
+  const availableWidth = useCardContentWidth();
   return Math.min(availableWidth / DIAL_WIDTH, (MAX_DIAL_HEIGHT_RATIO * height) / DIAL_HEIGHT);
 }
 

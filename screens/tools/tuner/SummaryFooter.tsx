@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { DiscardSheet } from '@/components/form/DiscardSheet';
 import { Button } from '@/components/ui/Button';
-import { ScreenFooter } from '@/components/ui/Screen';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import type { IntonationSummary } from '@/hooks/tuner/useIntonationSummary';
 import { useSettings } from '@/hooks/useAppStore';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ChoiceGrid } from '@/components/ui/ChoiceGrid';
 import { Field } from '@/components/ui/Field';
+import type { Choice } from '@/components/ui/RadioGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Caption } from '@/components/ui/Text';
 import type { ReferenceTone } from '@/hooks/tuner/useReferenceTone';
@@ -12,7 +14,6 @@ import { formatNote, formatSpokenNote, getNoteName, listOctaveNotes } from '@/ru
 import { type Note, NOTE_RANGE, SEMITONES_PER_OCTAVE } from '@/rules/tuning/notes';
 import { PRESETS } from '@/rules/tuning/presets';
 
-import { ChoiceGrid, type GridChoice } from './ChoiceGrid';
 import { PitchStepper } from './PitchStepper';
 
 const COLUMN_COUNT = 4;
@@ -21,7 +22,7 @@ export function ToneSheet({ tone, onClose }: { tone: ReferenceTone; onClose: () 
   const settings = useSettings();
   const { name, strings } = PRESETS[settings.tunerPreset];
 
-  function createNoteChoice(note: Note): GridChoice<Note> {
+  function createNoteChoice(note: Note): Choice<Note> {
     return {
       value: note,
       label: formatNote(note, settings),

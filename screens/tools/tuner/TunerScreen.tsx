@@ -2,7 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { useTuner } from '@/hooks/tuner/useTuner';
 import { useTuning } from '@/hooks/tuner/useTuning';
 import { useSettings } from '@/hooks/useAppStore';

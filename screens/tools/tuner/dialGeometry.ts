@@ -1,8 +1,8 @@
 /** The dial is laid out in these units and scaled to the screen. Its centre is at (`DIAL_CENTER`, `DIAL_CENTER`). */
 export const DIAL_WIDTH = 320;
 export const DIAL_HEIGHT = 214;
-export const DIAL_CENTER = DIAL_WIDTH / 2;
-export const TRACK_RADIUS = 146;
+const DIAL_CENTER = DIAL_WIDTH / 2;
+const TRACK_RADIUS = 146;
 export const DEGREES_PER_CENT = 2;
 
 const RADIANS_PER_CENT = (DEGREES_PER_CENT * Math.PI) / 180;

@@ -109,3 +109,13 @@ test('Clear discards the notes', async () => {
 
   expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
 });
+
+test('leaving asks before discarding a summary that was not added', async () => {
+  const { playNote } = await openLessonTuner();
+  await pressControl('Start intonation summary');
+  await playNote(440);
+
+  await pressControl('Back');
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});

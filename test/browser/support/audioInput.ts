@@ -1,8 +1,7 @@
+import type { JSHandle, LaunchOptions, Page } from '@playwright/test';
 import { renameSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-
-import type { JSHandle, LaunchOptions, Page } from '@playwright/test';
 
 import { encodeWav } from '@/rules/audio/wav';
 import { renderToneLoop } from '@/rules/tuning/referenceTone';

@@ -143,7 +143,12 @@ export const TOURS = {
   async Tools(page, inspect) {
     await openTab(page, 'Tools');
     await inspect('Tools');
-    for (const name of ['Tuner', 'Metronome', 'To-do']) await visitScreen(page, inspect, name);
+    for (const name of ['Tuner', 'To-do']) await visitScreen(page, inspect, name);
+    await visitScreen(page, inspect, 'Metronome', async () => {
+      await pressButton(page, 'Start');
+      await inspect('Metronome playing');
+      await pressButton(page, 'Stop');
+    });
   },
 };
 

@@ -10,7 +10,7 @@ import {
 } from '@/test/builders';
 
 import { updateLesson } from './commands';
-import { topUpLessons } from './topUp';
+import { generateMissingLessons } from './generateLessons';
 
 function createStudio(fields = {}, time = TEST_TIME) {
   return applyCommand(buildStudio(), addStudent(buildStudentInput(fields)), time);
@@ -39,7 +39,11 @@ test('a Sunday slot keeps its time across the daylight-saving change', () => {
 });
 
 test('twelve weeks of absence add twelve distinct lessons', () => {
-  const studio = applyCommand(createStudio({ startDate: TEST_DAY }), topUpLessons(), '2027-06-03T09:00');
+  const studio = applyCommand(
+    createStudio({ startDate: TEST_DAY }),
+    generateMissingLessons(),
+    '2027-06-03T09:00',
+  );
   expect(listDates(studio)).toHaveLength(20);
   expect(new Set(listDates(studio)).size).toBe(20);
 });
@@ -47,7 +51,7 @@ test('twelve weeks of absence add twelve distinct lessons', () => {
 test.each(['2027-03-17', '2027-03-22'])('a Monday lesson moved to %s is not regenerated', (date) => {
   const studio = createStudio({ startDate: TEST_DAY });
   const moved = applyCommand(studio, updateLesson(listLessons(studio)[0], { date }));
-  expect(listDates(applyCommand(moved, topUpLessons())).slice(0, 3)).toEqual([
+  expect(listDates(applyCommand(moved, generateMissingLessons())).slice(0, 3)).toEqual([
     date,
     '2027-03-22',
     '2027-03-29',

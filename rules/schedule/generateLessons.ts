@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit/array';
 
-import { getEarlier, getLater, shiftDay } from '@/rules/calendar/days';
+import { getMinDate, getMaxDate, shiftDay } from '@/rules/calendar/days';
 import { listWeekdayOccurrences } from '@/rules/calendar/months';
 import { MINUTES_PER_DAY, toMinutes } from '@/rules/calendar/times';
 import type { Day } from '@/rules/calendar/types';
@@ -18,7 +18,7 @@ import { listOpenSlots } from './slots';
 const WINDOW_LAST_DAY_OFFSET = 55;
 
 export function getWindowEnd(startDate: Day, today: Day): Day {
-  return shiftDay(getLater(startDate, today), WINDOW_LAST_DAY_OFFSET);
+  return shiftDay(getMaxDate(startDate, today), WINDOW_LAST_DAY_OFFSET);
 }
 
 function getMinutesToNearestLesson(slot: Slot, lessons: readonly Lesson[]): number {
@@ -50,7 +50,7 @@ function createMissingLessons(studio: Studio, student: Student, context: Command
 
   const missingLessons: Lesson[] = [];
   for (const [weekday, slots] of groupBy(listOpenSlots(studio, student.id), (slot) => slot.weekday)) {
-    const firstDay = getLater(student.startDate, slots.map((slot) => slot.validFrom).reduce(getEarlier));
+    const firstDay = getMaxDate(student.startDate, slots.map((slot) => slot.validFrom).reduce(getMinDate));
     for (const date of listWeekdayOccurrences(weekday, firstDay, windowEnd)) {
       const lessons = lessonsByOrigin.get(date) ?? [];
       if (lessons.length >= slots.length) continue;
@@ -64,7 +64,7 @@ function createMissingLessons(studio: Studio, student: Student, context: Command
 }
 
 /** Generates every missing lesson up to the end of the window, for one student or for all. Idempotent. */
-export function topUpLessons(studentId?: string): Command {
+export function generateMissingLessons(studentId?: string): Command {
   return (studio, context) => {
     const students = studentId === undefined ? studio.students : [getStudent(studio, studentId)];
     const lessons = students.flatMap((student) => createMissingLessons(studio, student, context));

@@ -1,15 +1,15 @@
 import * as fc from 'fast-check';
 
-import { getLater, getWeekday, shiftDay } from '@/rules/calendar/days';
+import { getMaxDate, getWeekday, shiftDay } from '@/rules/calendar/days';
 import { listWeekdayOccurrences } from '@/rules/calendar/months';
 import { archiveStudent, restoreStudent } from '@/rules/students/lifecycle';
 import { addStudent, updateStudent } from '@/rules/students/saveStudent';
 import { applyCommand, buildStudentInput, buildStudio, listLessons, TEST_DAY } from '@/test/builders';
 
 import { cycleLessonStatus, updateLesson } from './commands';
+import { generateMissingLessons } from './generateLessons';
 import { getOriginDate, isUntouched } from './lesson';
 import { listOpenSlots } from './slots';
-import { topUpLessons } from './topUp';
 
 const slotsArbitrary = fc.array(
   fc.record({
@@ -54,7 +54,7 @@ function toCommand(step, studio, today) {
   }
 }
 
-/** Plays random histories of one student, with a top-up after each step, and checks `invariant` on every step. */
+/** Plays random histories of one student, with lesson generation after each step, and checks `invariant` on every step. */
 function assertInvariant(invariant) {
   const property = fc.property(
     slotsArbitrary,
@@ -68,7 +68,7 @@ function assertInvariant(invariant) {
         const command = toCommand(step, before, today);
         const after = applyCommand(
           command ? applyCommand(before, command, time) : before,
-          topUpLessons(),
+          generateMissingLessons(),
           time,
         );
         invariant({ before, after, today, time, student: after.students[0] });
@@ -88,9 +88,9 @@ function countValidSlots(studio, day) {
   return slots.filter((slot) => slot.weekday === getWeekday(day) && slot.validFrom <= day).length;
 }
 
-test('a second top-up changes nothing', () => {
+test('a second generation changes nothing', () => {
   assertInvariant(({ after, time }) => {
-    expect(applyCommand(after, topUpLessons(), time).lessons).toBe(after.lessons);
+    expect(applyCommand(after, generateMissingLessons(), time).lessons).toBe(after.lessons);
   });
 });
 
@@ -114,9 +114,9 @@ test('an active student has no gap up to the end of the window', () => {
   assertInvariant(({ after, today, student }) => {
     if (student.archived) return;
     const lessons = listLessons(after);
-    const lastDay = shiftDay(getLater(today, student.startDate), 55);
+    const lastDay = shiftDay(getMaxDate(today, student.startDate), 55);
     const days = listOpenSlots(after, student.id).flatMap((slot) =>
-      listWeekdayOccurrences(slot.weekday, getLater(slot.validFrom, student.startDate), lastDay),
+      listWeekdayOccurrences(slot.weekday, getMaxDate(slot.validFrom, student.startDate), lastDay),
     );
     expect(days.filter((day) => countLessonsFrom(lessons, day) < countValidSlots(after, day))).toEqual([]);
   });

@@ -1,0 +1,5 @@
+import * as v from 'valibot';
+
+import { durationInput } from './inputSchemas';
+
+export const defaultDurationFormSchema = v.object({ defaultDuration: durationInput });
