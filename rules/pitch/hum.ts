@@ -19,8 +19,9 @@ const FAINT_HUM_SNR = 200;
 /** -45 dBFS. Transformers buzz at twice the mains frequency, more quietly than an instrument plays. */
 const MAX_BUZZ_POWER = 3e-5;
 
-/** Standard errors that a measured frequency may lie from the true one. */
-const MAX_STANDARD_ERRORS = 3;
+/** In standard errors. The limit for a pitch is tighter, because a note within it gets no reading. */
+const MAX_PEAK_DEVIATION = 5;
+const MAX_PITCH_DEVIATION = 3;
 
 export type HumFilter = {
   /** Returns `peaks` without those that the learned hum explains. */
@@ -29,8 +30,13 @@ export type HumFilter = {
   learnHum(peaks: Peak[]): void;
 };
 
-function matchesFrequency({ frequency, standardError }: Peak | PitchEstimate, nominal: number): boolean {
-  return Math.abs(frequency - nominal) < MAINS_TOLERANCE * nominal + MAX_STANDARD_ERRORS * standardError;
+/** Returns by how many standard errors a frequency lies outside the grid's tolerance of `nominal` Hz. */
+function measureDeviation({ frequency, standardError }: Peak | PitchEstimate, nominal: number): number {
+  return (Math.abs(frequency - nominal) - MAINS_TOLERANCE * nominal) / standardError;
+}
+
+function matchesFrequency(peak: Peak, nominal: number): boolean {
+  return measureDeviation(peak, nominal) < MAX_PEAK_DEVIATION;
 }
 
 /** Returns the highest mains harmonic that can pass for the fundamental of hum with these `partials`. */
@@ -44,7 +50,7 @@ export function isMainsHum(estimate: PitchEstimate): boolean {
   const maxHarmonic = getMaxHumHarmonic(estimate.partials);
   return MAINS_FREQUENCIES.some((mains) => {
     const harmonic = Math.round(estimate.frequency / mains);
-    return harmonic <= maxHarmonic && matchesFrequency(estimate, harmonic * mains);
+    return harmonic <= maxHarmonic && measureDeviation(estimate, harmonic * mains) < MAX_PITCH_DEVIATION;
   });
 }
 

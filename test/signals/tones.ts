@@ -1,6 +1,6 @@
 import { convertDecibelsToGain, DEFAULT_SAMPLE_RATE, generateSilence, scaleToLevel } from './samples';
 
-// Bound once: in Jest's sandbox, a lookup of the global Math for each sample costs more than the sine.
+// Bound once, because a lookup of the global Math for each sample is slow in Jest's sandbox.
 const { PI, sin } = Math;
 
 export type ToneOptions = {
