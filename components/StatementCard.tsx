@@ -4,10 +4,12 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useAmountFormatter } from '@/hooks/useMoney';
 import { formatDay, formatMonth } from '@/rules/calendar/format';
 import { describeCharge } from '@/rules/fees/describe';
 import type { Statement } from '@/rules/fees/statement';
+import { getDistinctName } from '@/rules/students/distinctName';
 
 import { AmountLine } from './AmountLine';
 import { PAYMENT_METHOD_LABELS, SETTLEMENT_BADGES } from './labels';
@@ -25,15 +27,14 @@ interface StatementCardProps {
   heading: 'student' | 'month';
 }
 
-function StatementActions({ statement }: { statement: Statement }): ReactNode {
+function StatementActions({ statement, cardLabel }: { statement: Statement; cardLabel: string }): ReactNode {
   const navigation = useNavigation();
   const params = { studentId: statement.student.id, month: statement.month };
-  const subject = `${statement.student.name}, ${formatMonth(statement.month)}`;
   return (
     <ButtonRow>
       <Button
         label="Adjust"
-        aria-label={`Adjust: ${subject}`}
+        aria-label={`Adjust: ${cardLabel}`}
         variant="secondary"
         size="small"
         onPress={() => navigation.navigate('Adjustment', params)}
@@ -41,7 +42,7 @@ function StatementActions({ statement }: { statement: Statement }): ReactNode {
       {statement.remaining > 0 && (
         <Button
           label="Message"
-          aria-label={`Message parent: ${subject}`}
+          aria-label={`Message parent: ${cardLabel}`}
           variant="secondary"
           size="small"
           onPress={() => navigation.navigate('Message', params)}
@@ -49,7 +50,7 @@ function StatementActions({ statement }: { statement: Statement }): ReactNode {
       )}
       <Button
         label="Fee"
-        aria-label={`Fee: ${subject}`}
+        aria-label={`Fee: ${cardLabel}`}
         icon="add"
         variant={statement.outstanding > 0 ? 'primary' : 'tinted'}
         size="small"
@@ -67,12 +68,14 @@ export const StatementCard = memo(function StatementCard({
   const navigation = useNavigation();
   const formatAmount = useAmountFormatter();
   const { student, month, charge, payments, due, remaining, outstanding, credit } = statement;
+  const name = useAppStore(({ studio }) => getDistinctName(studio.students, student));
+  const label = `${name}, ${formatMonth(month)}`;
   const dueDate = formatDay(charge.dueDate, 'dayMonth');
   return (
-    <Card role="group" aria-label={`${student.name}, ${formatMonth(month)}`} style={styles.card}>
+    <Card role="group" aria-label={label} style={styles.card}>
       <View>
         <SplitRow>
-          <Text variant="strong">{heading === 'student' ? student.name : formatMonth(month)}</Text>
+          <Text variant="strong">{heading === 'student' ? name : formatMonth(month)}</Text>
           <Badge {...SETTLEMENT_BADGES[statement.settlement]} />
         </SplitRow>
         <Caption>
@@ -100,7 +103,7 @@ export const StatementCard = memo(function StatementCard({
         )}
         {credit > 0 && <AmountLine label="Credit" amount={credit} color="green" />}
       </View>
-      <StatementActions statement={statement} />
+      <StatementActions statement={statement} cardLabel={label} />
     </Card>
   );
 }, isEqual);

@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import type { Student } from '@/rules/records/types';
+import { getDistinctName } from '@/rules/students/distinctName';
 
 import { Avatar } from './Avatar';
 import { Card } from './ui/Card';
@@ -17,12 +19,13 @@ interface StudentCardProps {
 }
 
 export function StudentCard({ student, detail, badge, onPress }: StudentCardProps): ReactNode {
+  const name = useAppStore(({ studio }) => getDistinctName(studio.students, student));
   const isCompact = useIsCompact();
   return (
     <Card onPress={onPress} style={isCompact ? styles.stack : styles.row}>
       {!isCompact && <Avatar student={student} />}
       <View style={isCompact ? styles.stackedTexts : styles.texts}>
-        <Text variant="strong">{student.name}</Text>
+        <Text variant="strong">{name}</Text>
         <Caption>{detail}</Caption>
       </View>
       {badge}

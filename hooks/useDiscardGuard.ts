@@ -2,6 +2,8 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useUnloadPrompt } from './useUnloadPrompt';
+
 export interface DiscardGuard {
   /** True while an attempt to leave the screen awaits the user's answer. */
   isConfirmationOpen: boolean;
@@ -17,6 +19,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const isClosingRef = useRef(false);
 
+  useUnloadPrompt(hasUnsavedChanges);
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
     Keyboard.dismiss();
     if (isClosingRef.current) navigation.dispatch(data.action);
@@ -30,9 +33,9 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
 
   async function closeAfter(task: () => Promise<boolean>): Promise<void> {
     // The screen stays tappable during its closing transition.
-    if (isClosingRef.current || !(await task())) return;
+    if (isClosingRef.current || !(await task()) || !navigation.isFocused()) return;
     isClosingRef.current = true;
-    if (navigation.isFocused()) navigation.goBack();
+    navigation.goBack();
   }
 
   return {

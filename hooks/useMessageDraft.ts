@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { composeMessage } from '@/rules/messages/composeMessage';
 import { findMessageTopics, type MessageOrigin } from '@/rules/messages/topics';
-import { AMOUNT_MASK, formatAmount } from '@/rules/money/formatAmount';
+import { formatAmount, maskAmounts } from '@/rules/money/formatAmount';
 import type { MessageKind, Student } from '@/rules/records/types';
 
 import { useNow, useStudio } from './useAppStore';
@@ -41,16 +41,10 @@ export function useMessageDraft(student: Student, origin: MessageOrigin): Messag
       formatAmount: (amount) => formatAmount(amount, format),
     });
 
-  function maskAmount(message: string): string {
-    return topics.feeDue
-      ? message.replaceAll(formatAmount(topics.feeDue.remaining, format), AMOUNT_MASK)
-      : message;
-  }
-
   return {
     kind,
     selectKind,
-    content: text === undefined ? undefined : { text, maskedText: maskAmount(text) },
+    content: text === undefined ? undefined : { text, maskedText: maskAmounts(text, format) },
     editText: (editedText) => setEdits({ ...edits, [kind]: { text: editedText, isSent: false } }),
     markSent: () => edit && setEdits({ ...edits, [kind]: { ...edit, isSent: true } }),
     hasUnsentEdits: Object.values(edits).some(({ isSent }) => !isSent),

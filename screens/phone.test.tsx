@@ -11,6 +11,7 @@ import { pressControl, renderApp, typeText } from '@/test/renderApp';
 
 const records = { students: [buildStudent({ parentPhone: '555 0142' })], lessons: [buildLesson()] };
 
+jest.useFakeTimers();
 afterEach(() => jest.restoreAllMocks());
 
 async function pickDateTime(label, date) {
@@ -87,6 +88,7 @@ test('the app can be opened without a page that cannot be read', async () => {
   storage.shouldFailRead = (key) => key.includes('lessons');
   await renderApp({}, { storage });
   await pressControl('Open without them');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
   await pressControl('Set aside and open');
   expect(screen.getByText('Some records were damaged')).toBeOnTheScreen();
 });

@@ -39,7 +39,7 @@ export function createAppStore({ storage, locale, createId, readClock }: StoreDe
     cachedRepository = loaded.repository;
     store.setState({
       studio: loaded.studio,
-      damagedParts: loaded.damagedParts,
+      damagedParts: cachedRepository.listDamagedParts(),
       hasQuarantine: cachedRepository.hasQuarantine(),
     });
     return cachedRepository;
@@ -100,7 +100,7 @@ export function createAppStore({ storage, locale, createId, readClock }: StoreDe
         const imported = toStudio(snapshot);
         const studio = applyChange(imported, generateMissingLessons()(imported, createContext()));
         await repository.saveSnapshot(toSnapshot(studio));
-        store.setState({ studio, damagedParts: [] });
+        store.setState({ studio });
         actions.showToast('Backup imported');
       }),
 
@@ -116,7 +116,11 @@ export function createAppStore({ storage, locale, createId, readClock }: StoreDe
     },
 
     readQuarantine: () => enqueue(async () => (await openRepository()).readQuarantine()),
-    dismissDamageNotice: () => store.setState({ damagedParts: [] }),
+    dismissDamageNotice: () =>
+      enqueueWrite(async (repository) => {
+        await repository.clearDamagedParts();
+        store.setState({ damagedParts: [] });
+      }),
     showToast: (text, kind = 'success') => store.setState({ toast: { text, kind } }),
     hideToast: () => store.setState({ toast: undefined }),
   };

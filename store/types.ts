@@ -32,7 +32,7 @@ export interface Actions {
   /** Updates `now` and generates missing lessons, for a return to the foreground. */
   resumeApp(): Promise<void>;
   readQuarantine(): Promise<QuarantinedText[]>;
-  dismissDamageNotice(): void;
+  dismissDamageNotice(): Promise<boolean>;
   showToast(text: string, kind?: Toast['kind']): void;
   hideToast(): void;
 }

@@ -4,14 +4,16 @@ import { StyleSheet } from 'react-native';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 
-import { Field } from './Field';
+import { Field, FieldError } from './Field';
 import { RadioGroup, type RadioGroupProps } from './RadioGroup';
 
 /** A form field with one chip for each choice. */
 export function ChoiceChips<Value extends string | number>(props: RadioGroupProps<Value>): ReactNode {
   const colors = useColors();
   return (
-    <Field label={props.label} hint={props.hint} error={props.error}>
+    <Field label={props.label} hint={props.hint}>
+      {/* Above the chips, which can fill more than a screen. */}
+      <FieldError message={props.error} />
       <RadioGroup
         {...props}
         groupStyle={styles.group}

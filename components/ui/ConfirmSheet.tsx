@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { useTapCooldown } from '@/hooks/useTapCooldown';
+
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -25,11 +27,17 @@ export function Confirmation({
   onClose,
   children,
 }: ConfirmationProps): ReactNode {
+  const cooldown = useTapCooldown({ startsAtMount: true });
   return (
     <>
       <Text color="secondary">{message}</Text>
       {children}
-      <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={onConfirm} />
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        onPress={onConfirm}
+        style={cooldown.style}
+      />
       <Button label={cancelLabel} variant="secondary" onPress={onClose} />
     </>
   );

@@ -25,6 +25,14 @@ export interface DateTimeFieldProps extends FieldProps<string> {
   mode: 'date' | 'time';
 }
 
+export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  return (
+    <Caption role="alert" aria-live="polite" color="red">
+      {message}
+    </Caption>
+  );
+}
+
 /** Puts a label above a control, and its error or hint below. */
 export function Field({ label, hint, error, children }: FieldLabels & { children: ReactNode }): ReactNode {
   return (
@@ -33,12 +41,7 @@ export function Field({ label, hint, error, children }: FieldLabels & { children
         {label}
       </Text>
       {children}
-      {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="red">
-          {error}
-        </Text>
-      ) : null}
-      {hint && !error ? <Caption>{hint}</Caption> : null}
+      {error ? <FieldError message={error} /> : <Caption>{hint}</Caption>}
     </View>
   );
 }

@@ -31,7 +31,7 @@ export function describeCharge(
   formatAmount: AmountFormatter,
 ): string {
   if (adjustment === 0) return 'Month off';
-  if (adjustment !== undefined) return `Adjusted from ${formatAmount(charge.due)}`;
+  if (adjustment !== undefined) return `Adjusted from ${formatAmount(charge.expected)}`;
   if (terms.feeType === 'monthly') return charge.due > 0 ? 'Monthly fee' : 'No fee this month';
 
   const taught = `${formatDuration(charge.completedMinutes)} at ${formatAmount(terms.feeAmount)}`;

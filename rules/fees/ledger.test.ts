@@ -106,3 +106,9 @@ test('only past, scheduled lessons under hourly terms are unmarked', () => {
   });
   expect(listUnmarkedLessons(studio, TEST_DAY)).toEqual([unmarkedLesson]);
 });
+
+test('lessons in an adjusted month need no marking', () => {
+  const student = buildStudent({ ...HOURLY_TERMS, adjustedFees: { '2027-03': 0 } });
+  const studio = buildStudio({ students: [student], lessons: [buildLesson({ date: '2027-03-10' })] });
+  expect(listUnmarkedLessons(studio, TEST_DAY)).toEqual([]);
+});

@@ -36,3 +36,21 @@ export function freezeTermsBefore(student: Student, month: Month): EarlierFeeTer
   const olderTerms = (student.earlierFees ?? []).filter((terms) => terms.through < through);
   return [...olderTerms, { through, feeType, feeAmount, billingDay }];
 }
+
+/** Returns the first month of the student's own terms, if they replace earlier ones in `thisMonth` or later. */
+export function findPendingFeeMonth(student: Student, thisMonth: Month): Month | undefined {
+  const firstMonths = (student.earlierFees ?? []).map(({ through }) => shiftMonth(through, 1));
+  return firstMonths
+    .filter((month) => month >= thisMonth)
+    .sort()
+    .at(-1);
+}
+
+/** Returns the `earlierFees` under which the student's own terms start in `toMonth` instead of `fromMonth`. */
+export function moveFeeChange(student: Student, fromMonth: Month, toMonth: Month): EarlierFeeTerms[] {
+  if (toMonth <= fromMonth) return freezeTermsBefore(student, toMonth);
+  const previousThrough = shiftMonth(fromMonth, -1);
+  return (student.earlierFees ?? []).map((terms) =>
+    terms.through === previousThrough ? { ...terms, through: shiftMonth(toMonth, -1) } : terms,
+  );
+}

@@ -1,5 +1,5 @@
-import type { Day } from '@/rules/calendar/types';
-import type { Lesson } from '@/rules/records/types';
+import type { Day, Month } from '@/rules/calendar/types';
+import type { Lesson, Student } from '@/rules/records/types';
 import { sortLessons } from '@/rules/schedule/lesson';
 import { memoizeByMonth } from '@/rules/studio/memoizeByMonth';
 import { getMonthRecords, listIndexedMonths } from '@/rules/studio/monthIndex';
@@ -7,12 +7,16 @@ import { getStudent, type Studio } from '@/rules/studio/studio';
 
 import { getTerms } from './terms';
 
+function isBilledByTheHour(student: Student, month: Month): boolean {
+  return getTerms(student, month).feeType === 'hourly' && student.adjustedFees?.[month] === undefined;
+}
+
 const listUnmarkedInMonth = memoizeByMonth((studio, month, today): readonly Lesson[] =>
   getMonthRecords(studio.lessons, month).filter(
     (lesson) =>
       lesson.status === 'scheduled' &&
       lesson.date < today &&
-      getTerms(getStudent(studio, lesson.studentId), month).feeType === 'hourly',
+      isBilledByTheHour(getStudent(studio, lesson.studentId), month),
   ),
 );
 

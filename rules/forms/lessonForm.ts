@@ -27,7 +27,9 @@ export const lessonFormSchema = v.object({
   ...timingFormSchema.entries,
 });
 
-export function getLessonValues(lesson: Lesson): v.InferInput<typeof lessonFormSchema> {
+export type LessonFormValues = v.InferInput<typeof lessonFormSchema>;
+
+export function getLessonValues(lesson: Lesson): LessonFormValues {
   const { status, progress, homework, special, date, startTime, durationMin } = lesson;
   return { status, progress, homework, special, date, startTime, durationMin: String(durationMin) };
 }

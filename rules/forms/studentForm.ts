@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { getWeekday } from '@/rules/calendar/days';
 import { getMonth } from '@/rules/calendar/months';
 import type { Day } from '@/rules/calendar/types';
-import { getBillFrom } from '@/rules/fees/terms';
+import { findPendingFeeMonth, getBillFrom } from '@/rules/fees/terms';
 import type { MoneyFormat } from '@/rules/money/currency';
 import { formatAmountInput } from '@/rules/money/formatAmount';
 import { billingDaySchema, nameSchema, textSchema, weekdaySchema } from '@/rules/records/fieldSchemas';
@@ -136,7 +136,8 @@ export function getStudentValues(
     feeAmount: formatAmountInput(student.feeAmount, format),
     billingDay: String(student.billingDay),
     billFrom: getBillFrom(student),
-    feeChangeMonth: getMonth(today),
+    // The form shows the latest terms. Defaulting to this month would bring a future fee forward.
+    feeChangeMonth: findPendingFeeMonth(student, getMonth(today)) ?? getMonth(today),
     isAlreadyPaid: false,
   };
 }

@@ -3,6 +3,7 @@ import { sortEvents } from '@/rules/events/countdown';
 import { getBadgeStatement } from '@/rules/fees/ledger';
 import { getStatement, type Statement } from '@/rules/fees/statement';
 import type { Lesson, MessageKind, Student, StudentEvent } from '@/rules/records/types';
+import { isFuture } from '@/rules/schedule/lesson';
 import { findNextLesson, listLessonsWithNotes } from '@/rules/schedule/queries';
 import { filterByStudent } from '@/rules/studio/monthIndex';
 import { findLesson, type LessonKey, type Studio } from '@/rules/studio/studio';
@@ -29,7 +30,7 @@ function hasSummary(lesson: Lesson): boolean {
 }
 
 function isUpcoming(lesson: Lesson, now: Moment): boolean {
-  return lesson.status === 'scheduled' && lesson.date >= now.day;
+  return lesson.status === 'scheduled' && isFuture(lesson, now);
 }
 
 function getKindForLesson(lesson: Lesson, now: Moment): MessageKind {

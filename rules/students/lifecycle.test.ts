@@ -40,6 +40,11 @@ test('restoring bills none of the months in between', () => {
   expect(listOwedMonths(restoreInJune(createArchivedStudio()))).toEqual(['2027-03', '2027-06']);
 });
 
+test('restoring in the same month can withdraw the waiver', () => {
+  const studio = applyCommand(createArchivedStudio(true), restoreStudent('mina', { waiveThisMonth: false }));
+  expect(studio.students[0].adjustedFees).toEqual({});
+});
+
 test('restoring keeps an existing adjustment', () => {
   const studio = restoreInJune(createArchivedStudio(false, { adjustedFees: { '2027-04': 500 } }));
   expect(studio.students[0].adjustedFees).toEqual({ '2027-04': 500, '2027-05': 0 });

@@ -13,9 +13,14 @@ export interface ArchiveOptions {
   waiveThisMonth: boolean;
 }
 
+/** Makes this month a month off, or no longer one. Any other adjustment is replaced only by a waiver. */
 function applyWaiver(studentId: string, { waiveThisMonth }: ArchiveOptions): Command {
-  return (studio, context) =>
-    waiveThisMonth ? adjustMonth(studentId, getMonth(context.now.day), 0)(studio, context) : {};
+  return (studio, context) => {
+    const thisMonth = getMonth(context.now.day);
+    const isWaived = getStudent(studio, studentId).adjustedFees?.[thisMonth] === 0;
+    if (waiveThisMonth === isWaived) return {};
+    return adjustMonth(studentId, thisMonth, waiveThisMonth ? 0 : undefined)(studio, context);
+  };
 }
 
 function markArchived(studentId: string): Command {

@@ -106,6 +106,11 @@ describe('changing the start date', () => {
     expect(listLessons(studio).slice(0, 2)).toMatchObject([{ date: '2027-03-08' }, { date: '2027-03-22' }]);
   });
 
+  test('correcting a mistyped year leaves no lessons in that year', () => {
+    const studio = editStudent(createStudio({ startDate: '2028-03-11' }), { startDate: TEST_DAY });
+    expect(listLessons(studio)).toHaveLength(8);
+  });
+
   test('an earlier date generates no lessons in the past', () => {
     const studio = editStudent(createStudio({ startDate: '2027-04-01' }), { startDate: '2027-02-01' });
     expect(listLessons(studio)[0].date).toBe('2027-03-15');
@@ -125,6 +130,14 @@ describe('changing the fee', () => {
   test('earlier months keep their terms', () => {
     const studio = editStudent(raisedInMay, { feeAmount: 150, feeChangeMonth: '2027-07' });
     expect(listFees(studio)).toEqual([100, 100, 120, 120, 150]);
+  });
+
+  test.each([
+    ['2027-04', [100, 120, 120, 120, 120]],
+    ['2027-05', [100, 100, 120, 120, 120]],
+    ['2027-07', [100, 100, 100, 100, 120]],
+  ])('a pending change can be moved to %s', (feeChangeMonth, expectedFees) => {
+    expect(listFees(editStudent(raisedInMay, { feeAmount: 120, feeChangeMonth }))).toEqual(expectedFees);
   });
 
   test('a backdated change replaces later changes', () => {

@@ -3,9 +3,9 @@ import { getDayInMonth, getMonth } from '@/rules/calendar/months';
 import type { Day, Moment, Month } from '@/rules/calendar/types';
 import { addPayment } from '@/rules/fees/commands';
 import { computeStatement } from '@/rules/fees/statement';
-import { areTermsEqual, freezeTermsBefore } from '@/rules/fees/terms';
+import { areTermsEqual, findPendingFeeMonth, freezeTermsBefore, moveFeeChange } from '@/rules/fees/terms';
 import type { FeeTerms, Student } from '@/rules/records/types';
-import { generateMissingLessons } from '@/rules/schedule/generateLessons';
+import { generateMissingLessons, getWindowEnd } from '@/rules/schedule/generateLessons';
 import { isUntouched } from '@/rules/schedule/lesson';
 import { listOpenSlots, replaceSlots, type SlotTiming } from '@/rules/schedule/slots';
 import { deleteRecord, insertRecord, updateRecord } from '@/rules/studio/change';
@@ -19,7 +19,7 @@ export type StudentFields = FeeTerms &
 export interface StudentInput {
   fields: StudentFields;
   slots: SlotTiming[];
-  /** For an update: the first month of the terms in `fields`, if they changed. */
+  /** For an update: the first month of the terms in `fields`, if they changed or are pending. */
   feeChangeMonth: Month;
   /** For a new student: record this month's fee as paid, if it would be overdue at once. */
   isAlreadyPaid: boolean;
@@ -73,8 +73,9 @@ function moveStartDate(studentId: string, startDate: Day): Command {
     const slotsToExtend = listOpenSlots(studio, studentId).filter(
       (slot) => startDate < previousStartDate && validFrom < slot.validFrom,
     );
+    const windowEnd = getWindowEnd(startDate, now.day);
     const obsoleteLessons = listStudentRecords(studio.lessons, studentId).filter(
-      (lesson) => lesson.date < startDate && isUntouched(lesson),
+      (lesson) => (lesson.date < startDate || lesson.date > windowEnd) && isUntouched(lesson),
     );
     return {
       slots: slotsToExtend.map((slot) => updateRecord(slot, { validFrom })),
@@ -83,24 +84,28 @@ function moveStartDate(studentId: string, startDate: Day): Command {
   };
 }
 
-function updateStudentFields(studentId: string, fields: StudentFields, feeChangeMonth: Month): Command {
-  return (studio) => {
+function computeEarlierFees(student: Student, input: StudentInput, thisMonth: Month): Student['earlierFees'] {
+  if (!areTermsEqual(student, input.fields)) return freezeTermsBefore(student, input.feeChangeMonth);
+  const pendingMonth = findPendingFeeMonth(student, thisMonth);
+  return pendingMonth ? moveFeeChange(student, pendingMonth, input.feeChangeMonth) : student.earlierFees;
+}
+
+function updateStudentFields(studentId: string, input: StudentInput): Command {
+  return (studio, { now }) => {
     const student = getStudent(studio, studentId);
-    const earlierFees = areTermsEqual(student, fields)
-      ? student.earlierFees
-      : freezeTermsBefore(student, feeChangeMonth);
-    return { students: [updateRecord(student, { ...fields, earlierFees })] };
+    const earlierFees = computeEarlierFees(student, input, getMonth(now.day));
+    return { students: [updateRecord(student, { ...input.fields, earlierFees })] };
   };
 }
 
-export function updateStudent(studentId: string, { fields, slots, feeChangeMonth }: StudentInput): Command {
+export function updateStudent(studentId: string, input: StudentInput): Command {
   return (studio, context) =>
     chainCommands(
       // A closed slot generates nothing, so any gap is filled before slots are replaced.
       generateMissingLessons(studentId),
-      moveStartDate(studentId, fields.startDate),
-      updateStudentFields(studentId, fields, feeChangeMonth),
-      replaceSlots(studentId, slots, context.now.day),
+      moveStartDate(studentId, input.fields.startDate),
+      updateStudentFields(studentId, input),
+      replaceSlots(studentId, input.slots, context.now.day),
       generateMissingLessons(studentId),
     )(studio, context);
 }

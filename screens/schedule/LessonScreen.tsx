@@ -1,6 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
-import { useFormState } from 'react-hook-form';
+import type { ReactNode } from 'react';
 
 import { FormField } from '@/components/form/FormField';
 import { type Deletion, FormScreen } from '@/components/form/FormScreen';
@@ -14,11 +12,10 @@ import { toChoices } from '@/components/ui/RadioGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { TextField } from '@/components/ui/TextField';
 import { useActions, useToday } from '@/hooks/useAppStore';
+import { useLessonForm } from '@/hooks/useLessonForm';
 import { useLesson, useStudent } from '@/hooks/useRetainedRecord';
-import { useSchemaForm, useSubmit } from '@/hooks/useSchemaForm';
 import { formatShortDay, formatTimeRange } from '@/rules/calendar/format';
-import { getLessonValues, lessonFormSchema } from '@/rules/forms/lessonForm';
-import { deleteMakeup, type LessonInput, updateLesson } from '@/rules/schedule/commands';
+import { deleteMakeup } from '@/rules/schedule/commands';
 import { toLessonKey } from '@/rules/studio/studio';
 import type { RootScreenProps } from '@/screens/routes';
 
@@ -34,26 +31,8 @@ export function LessonScreen({ route, navigation }: RootScreenProps<'Lesson'>): 
   const student = useStudent(lesson.studentId);
   const lessonKey = toLessonKey(lesson);
 
-  const form = useSchemaForm(lessonFormSchema, getLessonValues(lesson));
-  const { control, reset } = form;
-  const { isDirty } = useFormState({ control });
-  const submitForm = useSubmit(form);
-
-  // A screen opened over this one can change the lesson. `saveThenOpen` has saved the form by then.
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (!isFocused) reset(getLessonValues(lesson));
-  }, [isFocused, lesson, reset]);
-
-  function saveLesson(input: LessonInput): Promise<boolean> {
-    return runCommand(updateLesson(lessonKey, input), 'Lesson saved');
-  }
-
-  function saveThenOpen(openScreen: () => void): Promise<void> {
-    return submitForm(async (input) => {
-      if (!isDirty || (await saveLesson(input))) openScreen();
-    });
-  }
+  const { form, saveLesson, saveThenOpen } = useLessonForm(lesson);
+  const { control } = form;
 
   const deletion: Deletion = {
     label: 'Delete make-up',

@@ -13,6 +13,7 @@ import { formatDay } from '@/rules/calendar/format';
 import { DEFAULT_START_TIME, makeupFormSchema } from '@/rules/forms/lessonForm';
 import { addMakeup } from '@/rules/schedule/commands';
 import { getUsualDuration } from '@/rules/schedule/slots';
+import { getDistinctName } from '@/rules/students/distinctName';
 import { listStudents } from '@/rules/students/search';
 import type { RootScreenProps } from '@/screens/routes';
 
@@ -51,7 +52,10 @@ export function MakeupScreen({ route, navigation }: RootScreenProps<'Makeup'>): 
     );
   }
 
-  const choices = students.map((student) => ({ value: student.id, label: student.name }));
+  const choices = students.map((student) => ({
+    value: student.id,
+    label: getDistinctName(students, student),
+  }));
   return (
     <FormScreen
       title="Make-up"

@@ -10,7 +10,7 @@ import { RADIUS } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useStudent } from '@/hooks/useRetainedRecord';
 import { formatDay } from '@/rules/calendar/format';
-import type { LessonBlock } from '@/rules/schedule/dayLayout';
+import { type LessonBlock, MIN_BLOCK_MINUTES } from '@/rules/schedule/dayLayout';
 import { toLessonKey } from '@/rules/studio/studio';
 
 import { BLOCK_GAP } from './timeScale';
@@ -53,10 +53,10 @@ export const WeekLesson = memo(function WeekLesson({
         </Text>
         <Text
           variant="badge"
-          numberOfLines={1}
+          numberOfLines={lesson.durationMin > MIN_BLOCK_MINUTES ? 2 : 1}
           style={[styles.name, lesson.status === 'cancelled' && styles.cancelled]}
         >
-          {name.split(' ')[0]}
+          {name}
         </Text>
         <View style={styles.marks}>
           {!isScheduled && <Icon name={STATUS_STYLES[lesson.status].icon} size={12} color={tone} />}

@@ -46,6 +46,12 @@ export function MessageScreen({ route }: RootScreenProps<'Message'>): ReactNode 
   const text = draft.content?.text ?? '';
   const isEmpty = text.trim() === '';
 
+  function selectTemplate(kind: MessageKind): void {
+    // Each template has its own field, which starts unfocused.
+    if (kind !== draft.kind) setIsEditing(false);
+    draft.selectKind(kind);
+  }
+
   async function shareMessage(): Promise<void> {
     try {
       if ((await messaging.shareText(text)) === 'shared') draft.markSent();
@@ -109,10 +115,11 @@ export function MessageScreen({ route }: RootScreenProps<'Message'>): ReactNode 
         label="Template"
         choices={TEMPLATE_CHOICES}
         value={draft.kind}
-        onChange={draft.selectKind}
+        onChange={selectTemplate}
       />
       {draft.content ? (
         <TextField
+          key={draft.kind}
           multiline
           label="Message preview"
           hint="Tap to edit before sending."

@@ -19,8 +19,8 @@ import { MANIFEST_KEY } from './layout';
 
 /** Enough lessons for several pages. */
 function buildLessons(studentIds) {
-  return range(90).map((index) =>
-    buildLesson({ studentId: studentIds[index % 2], progress: 'x'.repeat(2000) }),
+  return range(16).map((index) =>
+    buildLesson({ studentId: studentIds[index % 2], progress: 'x'.repeat(9000) }),
   );
 }
 

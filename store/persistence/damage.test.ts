@@ -57,9 +57,16 @@ describe.each(['students', 'slots', 'lessons', 'payments', 'settings', 'manifest
       expect(store.getState()).toMatchObject({ status: 'ready', damagedParts: [name], hasQuarantine: true });
     });
 
+    test('is reported again until the notice is dismissed', async () => {
+      truncateValue(name);
+      await launchStore(storage);
+      expect((await launchStore(storage)).getState().damagedParts).toEqual([name]);
+    });
+
     test('is repaired by the first launch', async () => {
       truncateValue(name);
       const firstStore = await launchStore(storage);
+      await firstStore.dismissDamageNotice();
       const secondStore = await launchStore(storage);
       expect(secondStore.getState().damagedParts).toEqual([]);
       expect(secondStore.getRecords()).toEqual(firstStore.getRecords());

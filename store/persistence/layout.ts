@@ -36,6 +36,8 @@ const manifestSchema = v.object({
   pageKeys: v.object(mapTables(() => keysSchema)),
   /** Keys that are never loaded, overwritten or removed. */
   quarantinedKeys: keysSchema,
+  /** Where damage was found. Kept until the user dismisses the notice. */
+  damagedParts: v.array(v.picklist([...TABLE_NAMES, 'manifest'])),
 });
 export type Manifest = v.InferOutput<typeof manifestSchema>;
 

@@ -1,3 +1,4 @@
+import { union } from 'es-toolkit/array';
 import { noop } from 'es-toolkit/function';
 import { omit } from 'es-toolkit/object';
 
@@ -36,8 +37,6 @@ export interface LoadOptions {
 export interface LoadedStudio {
   studio: Studio;
   repository: Repository;
-  /** The tables in which this load found damage, and "manifest" if that had to be rebuilt. */
-  damagedParts: KeyNamespace[];
 }
 
 interface ManifestRead {
@@ -127,6 +126,7 @@ export async function loadStudio(storage: KeyValueStorage, options: LoadOptions)
     ...manifest,
     pageKeys: mapTables((name) => tables[name].pages.map((page) => page.key)),
     quarantinedKeys: [...manifest.quarantinedKeys, ...damagedKeys, ...salvage.rejectedKeys],
+    damagedParts: union(manifest.damagedParts, damagedParts),
   };
   const needsRepair = isDamaged || !storedSettings;
   const repair = needsRepair ? { change: { ...salvage.change, settings }, damagedManifestText } : undefined;
@@ -135,6 +135,5 @@ export async function loadStudio(storage: KeyValueStorage, options: LoadOptions)
   return {
     studio: applyChange(toStudio({ ...records, settings } as Snapshot), salvage.change),
     repository: new Repository(storage, tables, repairedManifest, repair),
-    damagedParts,
   };
 }

@@ -47,6 +47,7 @@ export function createEmptyManifest(currency: string): Manifest {
     currency,
     pageKeys: mapTables(() => []),
     quarantinedKeys: [],
+    damagedParts: [],
   };
 }
 

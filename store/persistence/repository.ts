@@ -87,6 +87,16 @@ export class Repository {
     await this.commitRewrites(rewrites, snapshot.settings.currency);
   }
 
+  listDamagedParts(): KeyNamespace[] {
+    return this.manifest.damagedParts;
+  }
+
+  async clearDamagedParts(): Promise<void> {
+    this.manifest = { ...this.manifest, damagedParts: [] };
+    this.repair ??= { change: {} };
+    await this.saveChange({});
+  }
+
   hasQuarantine(): boolean {
     return this.manifest.quarantinedKeys.length > 0 || this.repair?.damagedManifestText !== undefined;
   }

@@ -54,3 +54,12 @@ test('where sharing is unavailable, the text can be copied', async ({ page, cont
   await pressButton(page, 'Copy');
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toContain('₩200,000 remains');
 });
+
+test('a template chosen while the preview has the focus starts masked', async ({ page }) => {
+  await openFeeMessage(page, {}, { hideAmounts: true });
+  await getField(page, 'Message preview').focus();
+  // On a phone, a tap on a chip leaves the focus in the field.
+  for (const name of ['Lesson reminder', 'Fee due'])
+    await page.getByRole('radio', { name }).dispatchEvent('click');
+  await expect(getField(page, 'Message preview')).toHaveValue(/••• remains/);
+});

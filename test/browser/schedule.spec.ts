@@ -83,6 +83,16 @@ test('a weekly lesson cannot be deleted', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Delete' })).toBeHidden();
 });
 
+test('a lesson closes if archiving its student has removed it', async ({ page }) => {
+  await openApp(page, { students, slots: [buildSlot({ weekday: 4 })] });
+  await openLesson(page, '16:00', 'Mina');
+  await page.getByRole('button', { name: 'Mina' }).click();
+  await pressButton(page, 'Archive');
+  await confirmSheet(page, 'Archive');
+  await pressButton(page, 'Back');
+  await expect(getText(page, 'No lessons today')).toBeVisible();
+});
+
 test.describe('a typed note', () => {
   test.beforeEach(async ({ page }) => {
     await openApp(page, { students, lessons: [buildLesson()] });
@@ -93,6 +103,16 @@ test.describe('a typed note', () => {
   test('is kept when the teacher declines to discard it', async ({ page }) => {
     await pressButton(page, 'Back');
     await confirmSheet(page, 'Keep editing');
+    await expect(getField(page, 'Progress')).toHaveValue('Clean shifts');
+  });
+
+  test('is saved when the app goes to the background', async ({ page }) => {
+    await page.evaluate(() => {
+      Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+      document.dispatchEvent(new Event('visibilitychange'));
+    });
+    await restartApp(page);
+    await openLesson(page, '16:00', 'Mina');
     await expect(getField(page, 'Progress')).toHaveValue('Clean shifts');
   });
 

@@ -173,3 +173,30 @@ test.describe('an event', () => {
     await expect(getText(page, 'Grade 5')).toBeHidden();
   });
 });
+
+test('editing the billing day does not bring a future fee forward', async ({ page }) => {
+  const earlierFees = [{ through: '2027-04', feeType: 'monthly', feeAmount: 200_000, billingDay: 10 }];
+  await openApp(page, { students: [buildStudent({ feeAmount: 250_000, earlierFees })] });
+  await openProfile(page, 'Mina');
+  await pressButton(page, 'Edit');
+  await fillFields(page, { 'Billing day': '5' });
+  await saveForm(page);
+  await restartApp(page);
+  await expect(getBanner(page)).toContainText('₩200,000');
+});
+
+test('"Bill from" returns to its stored month when the start date does', async ({ page }) => {
+  await openApp(page, { students: [buildStudent({ billFrom: '2027-01' })] });
+  await openProfile(page, 'Mina');
+  await pressButton(page, 'Edit');
+  await fillFields(page, { 'Start date': '2027-03-02' });
+  await expect(getText(page, 'billed from March 2027')).toBeVisible();
+  await fillFields(page, { 'Start date': '2027-03-01' });
+  await expect(getGroup(page, 'Bill from')).toContainText('January 2027');
+});
+
+test('students of the same name are told apart by subject', async ({ page }) => {
+  await openApp(page, { students: [buildStudent(), buildStudent({ id: 'piano', subject: 'Piano' })] });
+  await openTab(page, 'Ledger');
+  await expect(getText(page, /^Mina/)).toHaveText(['Mina (Violin)', 'Mina (Piano)']);
+});

@@ -43,3 +43,10 @@ test('the delete button can be undone', async ({ page }) => {
   await pressButton(page, 'Undo');
   await expect(page.getByRole('checkbox', { name: 'Order strings' })).toBeVisible();
 });
+
+test('a double tap on a delete button deletes one to-do', async ({ page }) => {
+  await fillFields(page, { 'New to-do': 'Book the hall' });
+  await pressButton(page, 'Add');
+  await page.getByRole('button', { name: 'Delete Order strings' }).dblclick();
+  await expect(page.getByRole('checkbox')).toContainText(['Book the hall']);
+});

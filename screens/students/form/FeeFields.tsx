@@ -10,7 +10,8 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
 import { useNow } from '@/hooks/useAppStore';
 import { useMoneyFormat } from '@/hooks/useMoney';
-import { areTermsEqual } from '@/rules/fees/terms';
+import { getMonth } from '@/rules/calendar/months';
+import { areTermsEqual, findPendingFeeMonth } from '@/rules/fees/terms';
 import { parseFeeTerms, type StudentFormValues } from '@/rules/forms/studentForm';
 import type { Student } from '@/rules/records/types';
 import { isOverdueOnEntry } from '@/rules/students/saveStudent';
@@ -30,6 +31,7 @@ export function FeeFields({ student }: { student: Student | undefined }): ReactN
   const isMonthly = feeType === 'monthly';
   const terms = parseFeeTerms({ feeType, feeAmount, billingDay }, format);
   const hasFeeChanged = student && terms && !areTermsEqual(student, terms);
+  const hasPendingFee = student && findPendingFeeMonth(student, getMonth(now.day)) !== undefined;
   const isOverdue = !student && terms && isOverdueOnEntry({ ...terms, billFrom, startDate }, now);
 
   return (
@@ -42,6 +44,13 @@ export function FeeFields({ student }: { student: Student | undefined }): ReactN
           <AmountField label={isMonthly ? 'Fee amount per month' : 'Fee amount per hour'} {...field} />
         )}
       </FormField>
+      {(hasFeeChanged || hasPendingFee) && (
+        <FormField control={control} name="feeChangeMonth">
+          {(field) => (
+            <MonthField label="New fee applies from" hint="Earlier months keep their fee." {...field} />
+          )}
+        </FormField>
+      )}
       <FormField control={control} name="billingDay">
         {(field) =>
           // An invalid value stays visible under hourly terms, because it blocks saving.
@@ -61,13 +70,6 @@ export function FeeFields({ student }: { student: Student | undefined }): ReactN
           isMonthly && <MonthField label="Bill from" hint="No monthly fee is owed before this." {...field} />
         }
       </FormField>
-      {hasFeeChanged && (
-        <FormField control={control} name="feeChangeMonth">
-          {(field) => (
-            <MonthField label="New fee applies from" hint="Earlier months keep their fee." {...field} />
-          )}
-        </FormField>
-      )}
       {isOverdue && (
         <FormField control={control} name="isAlreadyPaid">
           {(field) => (

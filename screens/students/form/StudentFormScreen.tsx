@@ -2,20 +2,13 @@ import type { ReactNode } from 'react';
 
 import { FormField } from '@/components/form/FormField';
 import { FormScreen } from '@/components/form/FormScreen';
-import { DateTimeField } from '@/components/ui/DateTimeField';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { TextField } from '@/components/ui/TextField';
 import { useActions, useNow, useStudio } from '@/hooks/useAppStore';
 import { useMoneyFormat } from '@/hooks/useMoney';
-import { updateFieldDefault, useSchemaForm } from '@/hooks/useSchemaForm';
-import { dayInput, parseIfValid } from '@/rules/forms/inputSchemas';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { createStudentFormSchema, getNewStudentValues, getStudentValues } from '@/rules/forms/studentForm';
 import { countKeptLessons } from '@/rules/schedule/slots';
-import {
-  getDefaultBillFrom,
-  getDefaultBillingDay,
-  hasBillingHistory,
-} from '@/rules/students/billingDefaults';
 import { addStudent, type StudentInput, updateStudent } from '@/rules/students/saveStudent';
 import { findStudent } from '@/rules/studio/studio';
 import { formatCount } from '@/rules/text/formatCount';
@@ -23,6 +16,7 @@ import type { RootScreenProps } from '@/screens/routes';
 
 import { FeeFields } from './FeeFields';
 import { SlotFields } from './SlotFields';
+import { StartDateField } from './StartDateField';
 
 function describeUpdate(keptLessonCount: number): string {
   if (keptLessonCount === 0) return 'Student saved';
@@ -43,19 +37,6 @@ export function StudentFormScreen({ route }: RootScreenProps<'StudentForm'>): Re
   );
   const { control } = form;
 
-  function updateBillingDefaults(text: string): void {
-    const startDate = parseIfValid(dayInput, text);
-    if (!startDate) return;
-    if (!student) updateFieldDefault(form, 'billingDay', String(getDefaultBillingDay(startDate)));
-    if (!student || !hasBillingHistory(studio, student.id)) {
-      updateFieldDefault(
-        form,
-        'billFrom',
-        getDefaultBillFrom(startDate, student?.createdAt ?? now.timestamp),
-      );
-    }
-  }
-
   function saveStudent(input: StudentInput): Promise<boolean> {
     if (!student) return runCommand(addStudent(input), 'Student added');
     return runCommand(updateStudent(student.id, input), (before, after) =>
@@ -71,19 +52,7 @@ export function StudentFormScreen({ route }: RootScreenProps<'StudentForm'>): Re
       <FormField control={control} name="subject">
         {(field) => <TextField label="Subject" placeholder="Piano, violin, maths…" {...field} />}
       </FormField>
-      <FormField control={control} name="startDate">
-        {(field) => (
-          <DateTimeField
-            mode="date"
-            label="Start date"
-            {...field}
-            onChange={(text) => {
-              updateBillingDefaults(text);
-              field.onChange(text);
-            }}
-          />
-        )}
-      </FormField>
+      <StartDateField student={student} />
 
       <SectionLabel>Weekly lessons</SectionLabel>
       <SlotFields studentId={student?.id} />

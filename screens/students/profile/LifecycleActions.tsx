@@ -36,10 +36,23 @@ function ArchiveConfirmation({ student, onClose }: StudentConfirmationProps): Re
   const today = useToday();
   const formatAmount = useAmountFormatter();
   const { runCommand } = useActions();
-  const [waiveThisMonth, setWaiveThisMonth] = useState(false);
   const { label, effect, successMessage, createCommand } = student.archived ? RESTORE : ARCHIVE;
   // After either action, this month is billed as for an active student.
-  const { due } = getStatement(useStudio(), { ...student, archived: false }, getMonth(today), today);
+  const { due, received, adjustment } = getStatement(
+    useStudio(),
+    { ...student, archived: false },
+    getMonth(today),
+    today,
+  );
+  const isWaived = adjustment === 0;
+  const [waiveThisMonth, setWaiveThisMonth] = useState(isWaived);
+
+  function describeThisMonth(): string {
+    if (isWaived) return 'This month is set as a month off.';
+    return due > 0
+      ? `This month’s fee of ${formatAmount(due)} stands.`
+      : 'Nothing is billed for this month so far.';
+  }
 
   function confirmChange(): Promise<boolean> {
     onClose();
@@ -48,13 +61,22 @@ function ArchiveConfirmation({ student, onClose }: StudentConfirmationProps): Re
 
   return (
     <Confirmation
-      message={due > 0 ? `${effect} This month’s fee of ${formatAmount(due)} stands.` : effect}
+      message={`${effect} ${describeThisMonth()}`}
       confirmLabel={label}
       onConfirm={confirmChange}
       onClose={onClose}
     >
-      {due > 0 && (
-        <SwitchRow label="Waive this month’s fee" value={waiveThisMonth} onChange={setWaiveThisMonth} />
+      {(due > 0 || isWaived) && (
+        <SwitchRow
+          label="Waive this month’s fee"
+          hint={
+            received > 0
+              ? `If waived, the ${formatAmount(received)} already paid shows as credit.`
+              : undefined
+          }
+          value={waiveThisMonth}
+          onChange={setWaiveThisMonth}
+        />
       )}
     </Confirmation>
   );

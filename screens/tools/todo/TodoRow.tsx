@@ -1,5 +1,5 @@
 import { type ReactNode, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Card } from '@/components/ui/Card';
@@ -8,21 +8,21 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useActions, useToday } from '@/hooks/useAppStore';
+import { useToday } from '@/hooks/useAppStore';
 import { useColors } from '@/hooks/useColors';
 import { formatRelativeDay } from '@/rules/calendar/format';
 import type { Todo } from '@/rules/records/types';
-import { toggleTodo } from '@/rules/todos/todos';
 
 interface TodoRowProps {
   todo: Todo;
+  style: ViewStyle;
+  onToggle: (todo: Todo) => void;
   onDelete: (todo: Todo) => Promise<void>;
 }
 
-export function TodoRow({ todo, onDelete }: TodoRowProps): ReactNode {
+export function TodoRow({ todo, style, onToggle, onDelete }: TodoRowProps): ReactNode {
   const colors = useColors();
   const today = useToday();
-  const { runCommand } = useActions();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isOverdue = !todo.done && todo.dueDate !== undefined && todo.dueDate < today;
 
@@ -42,11 +42,11 @@ export function TodoRow({ todo, onDelete }: TodoRowProps): ReactNode {
         </View>
       )}
     >
-      <Card style={styles.card}>
+      <Card style={[styles.card, style]}>
         <Touchable
           role="checkbox"
           aria-checked={todo.done}
-          onPress={() => runCommand(toggleTodo(todo.id))}
+          onPress={() => onToggle(todo)}
           style={styles.checkbox}
         >
           <Icon

@@ -7,8 +7,9 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { SPACING } from '@/constants/theme';
 import { useActions, useAppStore } from '@/hooks/useAppStore';
+import { useTapCooldown } from '@/hooks/useTapCooldown';
 import type { Todo } from '@/rules/records/types';
-import { deleteTodo, restoreTodo, sortTodos } from '@/rules/todos/todos';
+import { deleteTodo, restoreTodo, sortTodos, toggleTodo } from '@/rules/todos/todos';
 
 import { TodoForm } from './TodoForm';
 import { TodoRow } from './TodoRow';
@@ -17,8 +18,16 @@ export function TodoScreen(): ReactNode {
   const todos = useAppStore((state) => state.studio.todos);
   const { runCommand } = useActions();
   const [deletedTodo, setDeletedTodo] = useState<Todo>();
+  // Checking or deleting a row moves the next one into its position.
+  const cooldown = useTapCooldown({ startsAtMount: false });
+
+  function toggleRow(todo: Todo): void {
+    cooldown.startCooldown();
+    void runCommand(toggleTodo(todo.id));
+  }
 
   async function deleteWithUndo(todo: Todo): Promise<void> {
+    cooldown.startCooldown();
     if (await runCommand(deleteTodo(todo))) setDeletedTodo(todo);
   }
 
@@ -30,7 +39,9 @@ export function TodoScreen(): ReactNode {
     <Screen title="To-do">
       <ScreenList
         data={sortTodos(todos)}
-        renderItem={({ item }) => <TodoRow todo={item} onDelete={deleteWithUndo} />}
+        renderItem={({ item }) => (
+          <TodoRow todo={item} onToggle={toggleRow} onDelete={deleteWithUndo} style={cooldown.style} />
+        )}
         header={<TodoForm />}
         ListEmptyComponent={
           <EmptyState
