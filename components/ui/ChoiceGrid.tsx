@@ -22,7 +22,7 @@ export function ChoiceGrid<Value extends string | number>({
 }: ChoiceGridProps<Value>): ReactNode {
   const colors = useColors();
   const shownColumnCount = useIsCompact() ? Math.ceil(columnCount / 2) : columnCount;
-  const widthPercent = Math.floor((100 - COLUMN_GAP_PERCENT * (shownColumnCount - 1)) / shownColumnCount);
+  const widthPercent = (100 - COLUMN_GAP_PERCENT * (shownColumnCount - 1)) / shownColumnCount;
   return (
     <RadioGroup
       {...props}

@@ -27,7 +27,7 @@ export function ScreenList<Item>({ header, footer, ...props }: ScreenListProps<I
       keyboardDismissMode={Platform.OS === 'android' ? 'on-drag' : 'none'}
       initialNumToRender={8}
       maxToRenderPerBatch={4}
-      windowSize={5}
+      windowSize={3}
       contentContainerStyle={[contentStyle, styles.content]}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}

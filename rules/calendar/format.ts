@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { weakMapMemoize } from 'reselect';
 
 import { shiftDay, toDate } from './days';
 import { getDayInMonth, getMonth, getYear } from './months';
@@ -16,8 +17,11 @@ const MONTH_PATTERNS = { initial: 'MMMMM', short: 'MMM', name: 'MMMM', long: 'MM
 const WEEKDAY_PATTERNS = { initial: 'EEEEE', short: 'EEE', long: 'EEEE' };
 const REFERENCE_SUNDAY: Day = '2023-01-01';
 
+/** Memoized, because a list or a grid formats the same few days for every row. */
+const formatWithPattern = weakMapMemoize((day: Day, pattern: string): string => format(toDate(day), pattern));
+
 export function formatDay(day: Day, style: keyof typeof DAY_PATTERNS): string {
-  return format(toDate(day), DAY_PATTERNS[style]);
+  return formatWithPattern(day, DAY_PATTERNS[style]);
 }
 
 /** Formats `day` in the short style, with its year only if that differs from the year of `today`. */
@@ -33,15 +37,15 @@ export function formatRelativeDay(day: Day, today: Day): string {
 
 export function formatDayRange(first: Day, last: Day): string {
   const firstPattern = getMonth(first) === getMonth(last) ? 'd' : 'd MMM';
-  return `${format(toDate(first), firstPattern)} – ${format(toDate(last), 'd MMM yyyy')}`;
+  return `${formatWithPattern(first, firstPattern)} – ${formatWithPattern(last, 'd MMM yyyy')}`;
 }
 
 export function formatMonth(month: Month, style: keyof typeof MONTH_PATTERNS = 'long'): string {
-  return format(toDate(getDayInMonth(month, 1)), MONTH_PATTERNS[style]);
+  return formatWithPattern(getDayInMonth(month, 1), MONTH_PATTERNS[style]);
 }
 
 export function formatWeekday(weekday: number, style: keyof typeof WEEKDAY_PATTERNS): string {
-  return format(toDate(shiftDay(REFERENCE_SUNDAY, weekday)), WEEKDAY_PATTERNS[style]);
+  return formatWithPattern(shiftDay(REFERENCE_SUNDAY, weekday), WEEKDAY_PATTERNS[style]);
 }
 
 export function formatTimeRange(startTime: Time, durationMin: number): string {

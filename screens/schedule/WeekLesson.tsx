@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MAKEUP_BADGE, STATUS_LABELS, STATUS_STYLES } from '@/components/labels';
 import { Icon } from '@/components/ui/Icon';
@@ -37,46 +37,41 @@ export const WeekLesson = memo(function WeekLesson({
   const description = `${name}, ${formatDay(lesson.date, 'long')}, ${lesson.startTime}, ${STATUS_LABELS[lesson.status]}`;
 
   return (
-    <View
+    <Touchable
+      aria-label={isMakeup ? `${description}, ${MAKEUP_BADGE.label}` : description}
+      onPress={() => navigation.navigate('Lesson', { lessonKey: toLessonKey(lesson) })}
       style={[
-        styles.frame,
+        styles.block,
         { top, height: bottom - top, left: `${laneIndex * laneWidth}%`, width: `${laneWidth}%` },
+        { backgroundColor: colors[`${tone}Tint`], borderColor: colors.page },
       ]}
     >
-      <Touchable
-        aria-label={isMakeup ? `${description}, ${MAKEUP_BADGE.label}` : description}
-        onPress={() => navigation.navigate('Lesson', { lessonKey: toLessonKey(lesson) })}
-        style={[styles.block, { backgroundColor: colors[`${tone}Tint`] }]}
+      <Text variant="badge" color={tone}>
+        {lesson.startTime}
+      </Text>
+      <Text
+        variant="badge"
+        numberOfLines={lesson.durationMin > MIN_BLOCK_MINUTES ? 2 : 1}
+        style={[styles.name, lesson.status === 'cancelled' && styles.cancelled]}
       >
-        <Text variant="badge" color={tone} numberOfLines={1}>
-          {lesson.startTime}
-        </Text>
-        <Text
-          variant="badge"
-          numberOfLines={lesson.durationMin > MIN_BLOCK_MINUTES ? 2 : 1}
-          style={[styles.name, lesson.status === 'cancelled' && styles.cancelled]}
-        >
-          {name}
-        </Text>
-        <View style={styles.marks}>
-          {!isScheduled && <Icon name={STATUS_STYLES[lesson.status].icon} size={12} color={tone} />}
-          {isMakeup && <Icon name="repeat" size={12} color={MAKEUP_BADGE.tone} />}
-        </View>
-      </Touchable>
-    </View>
+        {name}
+      </Text>
+      {!isScheduled && <Icon name={STATUS_STYLES[lesson.status].icon} size={12} color={tone} />}
+      {isMakeup && <Icon name="repeat" size={12} color={MAKEUP_BADGE.tone} />}
+    </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', padding: BLOCK_GAP / 2 },
+  // The gap between blocks is a border in the page's colour, which saves a wrapper view for each lesson.
   block: {
-    flex: 1,
+    position: 'absolute',
     justifyContent: 'flex-start',
-    borderRadius: RADIUS.badge,
+    borderWidth: BLOCK_GAP / 2,
+    borderRadius: RADIUS.chip,
     padding: 3,
     overflow: 'hidden',
   },
   name: { fontWeight: '500' },
   cancelled: { textDecorationLine: 'line-through' },
-  marks: { flexDirection: 'row', gap: 2 },
 });
