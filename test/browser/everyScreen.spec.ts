@@ -1,6 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
+import { expectNoAxeViolations } from './support/accessibility';
 import { openTourApp, setFontScale, TOURS } from './support/screenTour';
 
 const AMOUNT_PATTERN = /₩|9,?8,?7/;
@@ -52,11 +52,7 @@ for (const [tourName, runTour] of Object.entries(TOURS)) {
       test(`have no axe violation in ${colorScheme} mode`, async ({ page }) => {
         await page.emulateMedia({ colorScheme });
         await openTourApp(page);
-        await runTour(page, async (screenName) => {
-          const { violations } = await new AxeBuilder({ page }).analyze();
-          const faults = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
-          expect.soft(faults, screenName).toEqual([]);
-        });
+        await runTour(page, (screenName) => expectNoAxeViolations(page, screenName));
       });
     }
 

@@ -14,13 +14,9 @@ import {
   pressButton,
   restartApp,
 } from './support/app';
-import { addMakeup, downloadFile, getBanner, openLesson, readStorage } from './support/flows';
+import { addMakeup, downloadFile, getBanner, openLesson, readStorage, writeStorage } from './support/flows';
 
 const records = { students: [buildStudent()], lessons: [buildLesson()] };
-
-function writeStorage(page, key, value) {
-  return page.evaluate((entry) => localStorage.setItem(...entry), [key, value]);
-}
 
 function fillStorageQuota(page) {
   return page.evaluate(() => {

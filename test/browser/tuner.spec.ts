@@ -1,8 +1,8 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page, test } from '@playwright/test';
 
 import { buildLesson, buildStudent } from '@/test/builders';
 
+import { expectNoAxeViolations } from './support/accessibility';
 import {
   fillFields,
   getField,
@@ -158,15 +158,14 @@ test.describe('with the permission denied', () => {
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`the running tuner and its sheets have no axe violation in ${colorScheme} mode`, async ({ page }) => {
-    const listViolations = async () => (await new AxeBuilder({ page }).analyze()).violations;
     await page.emulateMedia({ colorScheme });
     await startLessonSummary(page, { tunerPreset: 'violin' });
-    expect.soft(await listViolations(), 'Tuner').toEqual([]);
+    await expectNoAxeViolations(page, 'Tuner');
 
     for (const name of ['Instrument', 'Concert pitch', 'Reference tone', 'Note names']) {
       await page.getByRole('button', { name }).click();
       await expect(page.getByRole('dialog', { name })).toBeVisible();
-      expect.soft(await listViolations(), name).toEqual([]);
+      await expectNoAxeViolations(page, name);
       await pressButton(page, 'Close');
     }
   });

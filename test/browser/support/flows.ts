@@ -103,6 +103,10 @@ export function readStorage(page) {
   return page.evaluate(() => ({ ...localStorage }));
 }
 
+export function writeStorage(page, key, value) {
+  return page.evaluate((entry) => localStorage.setItem(...entry), [key, value]);
+}
+
 /** Records the `sms:` and `tel:` links that the app opens, which a desktop browser has no app for. */
 export async function recordLinks(page) {
   const links = [];
