@@ -1,5 +1,13 @@
 import type { ReactNode, Ref } from 'react';
-import { FlatList, type FlatListProps, Platform, StyleSheet, View } from 'react-native';
+import {
+  type CellRendererProps,
+  FlatList,
+  type FlatListProps,
+  type LayoutChangeEvent,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
@@ -16,6 +24,18 @@ function Separator(): ReactNode {
   return <View style={styles.separator} />;
 }
 
+/** A row under another screen can report a height of 0, which would make the list lose its scroll position. */
+function Cell<Item>({ onLayout, style, children }: CellRendererProps<Item>): ReactNode {
+  function reportLayout(event: LayoutChangeEvent): void {
+    if (event.nativeEvent.layout.height > 0) onLayout?.(event);
+  }
+  return (
+    <View style={style} onLayout={reportLayout}>
+      {children}
+    </View>
+  );
+}
+
 /** The virtualized counterpart of `ScreenScrollView`. */
 export function ScreenList<Item>({ header, footer, ...props }: ScreenListProps<Item>): ReactNode {
   const contentStyle = useContentStyle();
@@ -27,8 +47,9 @@ export function ScreenList<Item>({ header, footer, ...props }: ScreenListProps<I
       keyboardDismissMode={Platform.OS === 'android' ? 'on-drag' : 'none'}
       initialNumToRender={8}
       maxToRenderPerBatch={4}
-      windowSize={3}
+      windowSize={5}
       contentContainerStyle={[contentStyle, styles.content]}
+      CellRendererComponent={Cell}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}

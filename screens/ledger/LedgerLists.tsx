@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { AddStudentButton } from '@/components/AddStudentButton';
 import { StatementCard } from '@/components/StatementCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenList } from '@/components/ui/ScreenList';
@@ -61,7 +62,9 @@ export function MonthLedger({ month }: { month: Month }): ReactNode {
           icon="wallet-outline"
           title="No fees this month"
           message="Each student that you add appears here from their first billed month."
-        />
+        >
+          <AddStudentButton variant="tinted" />
+        </EmptyState>
       }
     />
   );

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { AddStudentButton } from '@/components/AddStudentButton';
 import { FormField } from '@/components/form/FormField';
 import { FormScreen } from '@/components/form/FormScreen';
-import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -19,7 +19,7 @@ import type { RootScreenProps } from '@/screens/routes';
 
 import { TimingFields } from './TimingFields';
 
-export function MakeupScreen({ route, navigation }: RootScreenProps<'Makeup'>): ReactNode {
+export function MakeupScreen({ route }: RootScreenProps<'Makeup'>): ReactNode {
   const studio = useStudio();
   const { runCommand } = useActions();
   const students = listStudents(studio.students, 'active');
@@ -45,7 +45,7 @@ export function MakeupScreen({ route, navigation }: RootScreenProps<'Makeup'>): 
             title="No students yet"
             message="A make-up lesson needs a student."
           >
-            <Button label="Add Student" icon="add" onPress={() => navigation.navigate('StudentForm')} />
+            <AddStudentButton />
           </EmptyState>
         </ScreenScrollView>
       </Screen>

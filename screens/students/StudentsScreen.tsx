@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
+import { AddStudentButton } from '@/components/AddStudentButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -20,7 +20,6 @@ function renderStudent({ item }: { item: Student }): ReactElement {
 }
 
 function NoStudents({ filter, isFilteredOut }: { filter: StudentFilter; isFilteredOut: boolean }): ReactNode {
-  const navigation = useNavigation();
   if (isFilteredOut) {
     return (
       <EmptyState
@@ -45,7 +44,7 @@ function NoStudents({ filter, isFilteredOut }: { filter: StudentFilter; isFilter
       title="No students yet"
       message="Add your first student to start your schedule."
     >
-      <Button label="Add first student" icon="add" onPress={() => navigation.navigate('StudentForm')} />
+      <AddStudentButton label="Add first student" />
     </EmptyState>
   );
 }

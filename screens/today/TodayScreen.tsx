@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { AddStudentButton } from '@/components/AddStudentButton';
 import { EventRow } from '@/components/EventRow';
 import { HideAmountsButton } from '@/components/HideAmountsButton';
 import { LessonRow } from '@/components/LessonRow';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -61,12 +61,7 @@ export function TodayScreen(): ReactNode {
                 : 'Add a student with their weekly time, and their lessons will appear here.'
             }
           >
-            <Button
-              label="Add Student"
-              icon="add"
-              variant={hasStudents ? 'tinted' : 'primary'}
-              onPress={() => navigation.navigate('StudentForm')}
-            />
+            <AddStudentButton variant={hasStudents ? 'tinted' : 'primary'} />
           </EmptyState>
         )}
         {lessons.map((lesson) => (

@@ -121,8 +121,7 @@ export const TOURS = {
     await pressButton(page, 'Save');
     await selectChoice(page, 'All');
     await inspect('Ledger with a toast');
-    const chartBar = await scrollToRow(page, page.getByRole('img', { name: 'February 2027' }));
-    await chartBar.scrollIntoViewIfNeeded();
+    await scrollToRow(page, page.getByRole('img', { name: 'February 2027' }));
     await inspect('Chart');
   },
 
