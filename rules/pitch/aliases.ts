@@ -3,16 +3,16 @@ import { sumPower, type Peak } from './peaks';
 /** Power gain of the resampler, at most, for input that folds back below MAX_FREQUENCY: -30 dB. */
 const STOPBAND_GAIN = 1e-3;
 
-const PROBE_COUNT = 64;
+const SUBSAMPLE_COUNT = 64;
 
-/** Returns the power of the first difference of `hop`, which excludes DC and bass, from evenly spaced probes. */
+/** Returns the power of the first difference of `hop`, which excludes DC and bass, from evenly spaced subsamples. */
 function estimateTreblePower(hop: Float32Array): number {
   let sum = 0;
-  for (let probe = 0; probe < PROBE_COUNT; probe++) {
-    const index = Math.floor((probe * (hop.length - 1)) / PROBE_COUNT);
+  for (let subsample = 0; subsample < SUBSAMPLE_COUNT; subsample++) {
+    const index = Math.floor((subsample * (hop.length - 1)) / SUBSAMPLE_COUNT);
     sum += (hop[index + 1] - hop[index]) ** 2;
   }
-  return sum / PROBE_COUNT;
+  return sum / SUBSAMPLE_COUNT;
 }
 
 /**

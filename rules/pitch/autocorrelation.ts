@@ -3,7 +3,7 @@ import type { Component } from './cleanSpectrum';
 /** Standard deviation of a real partial from its harmonic, relative to its frequency: 20 cents. */
 const PARTIAL_DEVIATION = 0.012;
 
-/** Harmonic number that counts half. Far up a series, unrelated components match by chance. */
+/** Harmonic number at which the weight is halved. Unrelated components match high harmonics by chance. */
 const HALF_WEIGHT_HARMONIC = 30;
 
 /**

@@ -14,13 +14,13 @@ const MERGE_TOLERANCE = 0.03;
 /** Exponent on power × SNR. Compression keeps one loud partial from outweighing all the others. */
 const COMPRESSION_EXPONENT = 0.18;
 
-/** Corner in Hz of a second-order high-pass that discounts the thump of a pluck or a hammer. */
+/** Corner in Hz of a second-order high-pass that attenuates the transient of a pluck or a hammer. */
 const HIGH_PASS_FREQUENCY = 100;
 
 /** Corner in Hz of a first-order low-pass that favours the lower, more harmonic partials of a bright note. */
 const LOW_PASS_FREQUENCY = 2000;
 
-/** Partials of one note are at least MIN_FREQUENCY apart, so they never pass as sidebands. */
+/** Partials of one note are at least MIN_FREQUENCY apart, so they are never merged as sidebands. */
 function areSidebands(lower: Peak, upper: Peak): boolean {
   return upper.frequency - lower.frequency < Math.min(MERGE_TOLERANCE * lower.frequency, MIN_FREQUENCY);
 }

@@ -3,11 +3,12 @@ import { createDecayMeter } from './decay';
 import { findFundamental } from './fundamental';
 import { fitHarmonics, type PitchEstimate } from './harmonicFit';
 import { createHumFilter, isMainsHum } from './hum';
+import { correctOctave } from './octave';
 import type { Peak } from './peaks';
 import { smoothEstimate } from './smoothing';
 import { isVoiced } from './voicing';
 
-/** Consecutive unvoiced frames that a note can resume from. After more, it has to start anew. */
+/** Consecutive unvoiced frames that a note can resume from. A longer gap resets the note. */
 const MAX_GAP_FRAME_COUNT = 2;
 
 /** Creates a function that takes each frame's peaks and spectrum, and returns the pitch in Hz or null. */
@@ -19,8 +20,10 @@ export function createPitchDetector(): (peaks: Peak[], power: Float64Array) => n
 
   function estimatePitch(peaks: Peak[], power: Float64Array): PitchEstimate | null {
     const spectrum = cleanSpectrum(peaks);
-    const candidate = findFundamental(spectrum, note?.frequency ?? null, measureDecay(peaks, power));
-    return candidate && fitHarmonics(spectrum, candidate);
+    const previousFrequency = note?.frequency ?? null;
+    const candidate = findFundamental(spectrum, previousFrequency, measureDecay(peaks, power));
+    if (candidate === null) return null;
+    return fitHarmonics(spectrum, correctOctave(peaks, candidate, previousFrequency), note);
   }
 
   return function detectPitch(peaks, power) {
@@ -34,7 +37,7 @@ export function createPitchDetector(): (peaks: Peak[], power: Float64Array) => n
     gapFrameCount++;
     if (gapFrameCount > MAX_GAP_FRAME_COUNT) note = null;
     if (note === null) humFilter.learnHum(peaks);
-    // The last pitch bridges a dropout of one frame.
+    // The previous pitch is held during a dropout of one frame.
     return note && gapFrameCount === 1 ? note.frequency : null;
   };
 }

@@ -1,6 +1,7 @@
 import { computeAutocorrelation } from './autocorrelation';
 import type { Component } from './cleanSpectrum';
 import { MIN_FREQUENCY } from './constants';
+import { MAX_HARMONIC } from './harmonics';
 
 export type Candidate = {
   /** Reciprocal of the lag, in Hz. */
@@ -9,9 +10,8 @@ export type Candidate = {
   correlation: number;
 };
 
-/** Candidates assume that one of the ANCHOR_COUNT heaviest components is a harmonic up to the 16th. */
+/** Candidates assume that one of the ANCHOR_COUNT highest-weight components is a harmonic. */
 const ANCHOR_COUNT = 4;
-export const MAX_HARMONIC = 16;
 
 /** Every multiple of a period correlates as well as the period, so a longer lag must gain 12% per octave. */
 const OCTAVE_COST = 0.12;
@@ -37,7 +37,7 @@ function listCandidateFrequencies(spectrum: Component[]): number[] {
 }
 
 /**
- * Returns the fundamental at whose period `spectrum` correlates best, or null if it suggests none.
+ * Returns the fundamental at whose period `spectrum` correlates best, or null if it has no candidate.
  * `previousFrequency` is favoured in proportion to `decayDecibels`.
  */
 export function findFundamental(

@@ -1,45 +1,62 @@
-import { MAX_HARMONIC, type Candidate } from './fundamental';
+import { isSameNote, type Candidate } from './fundamental';
+import { matchHarmonic } from './harmonics';
+import {
+  averageInharmonicity,
+  measureInharmonicity,
+  removeInharmonicity,
+  UNKNOWN_INHARMONICITY,
+  type Inharmonicity,
+  type Observation,
+} from './inharmonicity';
 import type { Peak } from './peaks';
+import { computeStandardError, computeWeightedMean } from './statistics';
 
 export type PitchEstimate = Candidate & {
   /** Standard error in Hz of `frequency` due to noise. */
   standardError: number;
   /** The peaks that are harmonics of `frequency`. */
   partials: Peak[];
+  /** Averaged over the frames of the note so far. */
+  inharmonicity: Inharmonicity;
 };
 
-/** A peak matches a harmonic within RELATIVE_TOLERANCE of its frequency plus ABSOLUTE_TOLERANCE Hz. */
-const RELATIVE_TOLERANCE = 0.015;
-const ABSOLUTE_TOLERANCE = 2;
-
-/** Harmonic number that counts half. The upper partials of a stiff string are sharp. */
+/** Harmonic number at which the weight is halved, since upper partials deviate most from the series. */
 const ROLL_OFF_HARMONIC = 6;
 
-/** Refines `candidate` by a weighted least-squares fit to its harmonics. Returns null if no peak is one. */
-export function fitHarmonics(peaks: Peak[], candidate: Candidate): PitchEstimate | null {
-  const partials: Peak[] = [];
-  let totalWeight = 0;
-  let frequencySum = 0;
-  let varianceSum = 0;
-
-  for (const peak of peaks) {
-    const harmonic = Math.round(peak.frequency / candidate.frequency);
-    const expected = harmonic * candidate.frequency;
-    const tolerance = RELATIVE_TOLERANCE * expected + ABSOLUTE_TOLERANCE;
-    if (harmonic > MAX_HARMONIC || Math.abs(peak.frequency - expected) > tolerance) continue;
-
-    const weight = (peak.power * harmonic ** 2) / (1 + (harmonic / ROLL_OFF_HARMONIC) ** 4);
-    partials.push(peak);
-    totalWeight += weight;
-    frequencySum += (weight * peak.frequency) / harmonic;
-    varianceSum += ((weight * peak.standardError) / harmonic) ** 2;
-  }
-
-  if (partials.length === 0) return null;
+function createObservation(partial: Peak, fundamental: number): Observation {
+  const harmonic = Math.round(partial.frequency / fundamental);
   return {
-    frequency: frequencySum / totalWeight,
+    harmonic,
+    frequency: partial.frequency / harmonic,
+    standardError: partial.standardError / harmonic,
+    weight: (partial.power * harmonic ** 2) / (1 + (harmonic / ROLL_OFF_HARMONIC) ** 4),
+  };
+}
+
+/**
+ * Estimates the frequency of the first partial of `candidate` by a weighted least-squares fit to its
+ * harmonics. Returns null if no peak is one.
+ */
+export function fitHarmonics(
+  peaks: Peak[],
+  candidate: Candidate,
+  previous: PitchEstimate | null,
+): PitchEstimate | null {
+  const partials = peaks.filter(({ frequency }) => matchHarmonic(frequency, candidate.frequency) !== null);
+  if (partials.length === 0) return null;
+
+  const observations = partials.map((partial) => createObservation(partial, candidate.frequency));
+  const continuesNote = previous !== null && isSameNote(candidate.frequency, previous.frequency);
+  const inharmonicity = averageInharmonicity(
+    measureInharmonicity(observations),
+    continuesNote ? previous.inharmonicity : UNKNOWN_INHARMONICITY,
+  );
+  const corrected = removeInharmonicity(observations, inharmonicity);
+  return {
+    frequency: computeWeightedMean(corrected, ({ frequency }) => frequency),
     correlation: candidate.correlation,
-    standardError: Math.sqrt(varianceSum) / totalWeight,
+    standardError: computeStandardError(corrected),
     partials,
+    inharmonicity,
   };
 }

@@ -3,6 +3,9 @@ import { sumPower, type Peak } from './peaks';
 
 const MAINS_FREQUENCIES = [50, 60];
 const HARMONIC_COUNT = 6;
+const MAINS_HARMONICS = MAINS_FREQUENCIES.flatMap((mains) =>
+  Array.from({ length: HARMONIC_COUNT }, (_, index) => (index + 1) * mains),
+);
 
 /** Relative deviation of a power grid from its nominal frequency. */
 const MAINS_TOLERANCE = 0.001;
@@ -13,8 +16,8 @@ const LEVEL_MARGIN = 4;
 /** Weight of the newest frame in a learned level. */
 const LEARNING_RATE = 0.3;
 
-/** Below 23 dB, noise can hide every harmonic of the hum except its strongest. */
-const FAINT_HUM_SNR = 200;
+/** Below 23 dB, noise can mask every harmonic of the hum except its strongest. */
+const MAX_MASKED_HUM_SNR = 200;
 
 /** -45 dBFS. Transformers buzz at twice the mains frequency, more quietly than an instrument plays. */
 const MAX_BUZZ_POWER = 3e-5;
@@ -39,13 +42,17 @@ function matchesFrequency(peak: Peak, nominal: number): boolean {
   return measureDeviation(peak, nominal) < MAX_PEAK_DEVIATION;
 }
 
-/** Returns the highest mains harmonic that can pass for the fundamental of hum with these `partials`. */
+export function isMainsHarmonic(peak: Peak): boolean {
+  return MAINS_HARMONICS.some((frequency) => matchesFrequency(peak, frequency));
+}
+
+/** Returns the highest mains harmonic that can be detected as the fundamental of hum with these `partials`. */
 function getMaxHumHarmonic(partials: Peak[]): number {
-  if (partials.every(({ snr }) => snr < FAINT_HUM_SNR)) return HARMONIC_COUNT;
+  if (partials.every(({ snr }) => snr < MAX_MASKED_HUM_SNR)) return HARMONIC_COUNT;
   return sumPower(partials) < MAX_BUZZ_POWER ? 2 : 1;
 }
 
-/** Returns whether `estimate` is the mains frequency, or a faint harmonic of it. */
+/** Returns whether `estimate` is the mains frequency, or a low-level harmonic of it. */
 export function isMainsHum(estimate: PitchEstimate): boolean {
   const maxHarmonic = getMaxHumHarmonic(estimate.partials);
   return MAINS_FREQUENCIES.some((mains) => {
@@ -56,9 +63,7 @@ export function isMainsHum(estimate: PitchEstimate): boolean {
 
 /** Creates a filter that learns the level of each mains harmonic between notes. */
 export function createHumFilter(): HumFilter {
-  const harmonics = MAINS_FREQUENCIES.flatMap((mains) =>
-    Array.from({ length: HARMONIC_COUNT }, (_, index) => ({ frequency: (index + 1) * mains, power: 0 })),
-  );
+  const harmonics = MAINS_HARMONICS.map((frequency) => ({ frequency, power: 0 }));
 
   function isHumPeak(peak: Peak): boolean {
     return harmonics.some(

@@ -18,7 +18,7 @@ function measureValleyPower(power: Float64Array, bin: number): number {
 
 /**
  * Creates a function that raises the low bins of `noiseFloor`, in place, to the level of the rumble.
- * Rumble falls too steeply with frequency for a per-band estimate, above which it would look like a bass note.
+ * Rumble falls too steeply with frequency for a per-band estimate, above which it would be detected as a bass note.
  */
 export function createRumbleEstimator(): (power: Float64Array, noiseFloor: Float64Array) => void {
   const meanLogValleys = new Float64Array(RUMBLE_BIN_COUNT);

@@ -4,7 +4,7 @@ import type { PitchEstimate } from './harmonicFit';
 /** Relative drift of a held note per frame: a third of a cent. */
 const DRIFT_PER_FRAME = 0.0002;
 
-/** A change of more than this many standard errors is the player's, not the noise's. */
+/** A change of more than this many standard errors is a pitch change rather than noise. */
 const CHANGE_THRESHOLD = 3;
 
 /**

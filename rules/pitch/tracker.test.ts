@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { generateKnocks, generateNoise } from '@/test/signals/noise';
-import { measureCents, measureMaxCents, trackPitch } from '@/test/signals/readings';
+import { generateNoiseBursts, generateNoise } from '@/test/signals/noise';
+import { measureCents, measureMaxCents, measureTrackingError, trackPitch } from '@/test/signals/readings';
 import {
   concatenateSignals,
   convertDecibelsToGain,
@@ -23,11 +23,6 @@ const SAMPLE_RATES = [8000, 16000, 22050, 44100, 48000];
 const MIDI_B0 = 23;
 const MIDI_C8 = 108;
 
-/** Returns the largest error in cents from the first full frame on, which ends 0.2 s into `samples`. */
-function measureError(samples: Float32Array, expected: number, sampleRate?: number): number {
-  return measureMaxCents(trackPitch(samples, sampleRate).slice(1), expected);
-}
-
 function listPitches(samples: Float32Array): number[] {
   return trackPitch(samples).filter((reading) => reading !== null);
 }
@@ -35,27 +30,29 @@ function listPitches(samples: Float32Array): number[] {
 describe('timbre', () => {
   test('reads G3, not G4, when the second partial is 15 dB above the first', () => {
     const tone = generateTone({ frequency: 196, harmonics: [1, convertDecibelsToGain(15)] });
-    expect(measureError(tone, 196)).toBeLessThan(1);
+    expect(measureTrackingError(tone, 196)).toBeLessThan(1);
   });
 
   test('reads D2 when the fifth partial is the loudest', () => {
     const tone = generateTone({ frequency: 73.42, harmonics: [0.1, 0.2, 0.2, 0.3, 1, 0.2] });
-    expect(measureError(tone, 73.42)).toBeLessThan(1);
+    expect(measureTrackingError(tone, 73.42)).toBeLessThan(1);
   });
 
   test('reads a B6 sine within 1 cent', () => {
-    expect(measureError(generateTone({ frequency: 1975.53 }), 1975.53)).toBeLessThan(1);
+    expect(measureTrackingError(generateTone({ frequency: 1975.53 }), 1975.53)).toBeLessThan(1);
   });
 
   test('reads a missing fundamental', () => {
     const tone = generateTone({ frequency: 41.2, harmonics: [0, 0, 1, 1, 1, 1] });
-    expect(measureError(tone, 41.2)).toBeLessThan(1);
+    expect(measureTrackingError(tone, 41.2)).toBeLessThan(1);
   });
 });
 
 describe('range', () => {
   test.each([...SAMPLE_RATES, 11025, 96000])('reads A4 within 1 cent at %i Hz', (sampleRate) => {
-    expect(measureError(generateTone({ frequency: 440, sampleRate }), 440, sampleRate)).toBeLessThan(1);
+    expect(measureTrackingError(generateTone({ frequency: 440, sampleRate }), 440, sampleRate)).toBeLessThan(
+      1,
+    );
   });
 
   test.each([
@@ -63,7 +60,9 @@ describe('range', () => {
     { frequency: 4186.01, sampleRate: 48000 },
     { frequency: 3200, sampleRate: 8000 },
   ])('reads the limit of $frequency Hz at $sampleRate Hz', ({ frequency, sampleRate }) => {
-    expect(measureError(generateTone({ frequency, sampleRate }), frequency, sampleRate)).toBeLessThan(1);
+    expect(measureTrackingError(generateTone({ frequency, sampleRate }), frequency, sampleRate)).toBeLessThan(
+      1,
+    );
   });
 
   test('reads any note from B0 to C8 within 1 cent, at any rate and with any harmonics', () => {
@@ -75,7 +74,7 @@ describe('range', () => {
         (frequency, sampleRate, harmonics) => {
           fc.pre(frequency <= 0.4 * sampleRate);
           const tone = generateTone({ frequency, sampleRate, harmonics, seconds: 0.3 });
-          expect(measureError(tone, frequency, sampleRate)).toBeLessThan(1);
+          expect(measureTrackingError(tone, frequency, sampleRate)).toBeLessThan(1);
         },
       ),
     );
@@ -134,12 +133,12 @@ describe('faulty input', () => {
 
   test('reads a note on a DC offset', () => {
     const offsetTone = tone.map((sample) => sample + 0.5);
-    expect(measureError(offsetTone, 220)).toBeLessThan(1);
+    expect(measureTrackingError(offsetTone, 220)).toBeLessThan(1);
   });
 
   test('reads a clipped note', () => {
     const clippedTone = tone.map((sample) => Math.max(-1, Math.min(1, 100 * sample)));
-    expect(measureError(clippedTone, 220)).toBeLessThan(1);
+    expect(measureTrackingError(clippedTone, 220)).toBeLessThan(1);
   });
 
   test.each([NaN, Infinity, -Infinity])('recovers within one frame of a buffer of %d', (value) => {
@@ -155,7 +154,7 @@ describe('notes over time', () => {
       generateTone({ ...options, frequency: 146.83, level: -30 }),
       generateNoise({ ...options, color: 'white', level: -50 }),
     );
-    expect(measureError(samples, 146.83, options.sampleRate)).toBeLessThan(1);
+    expect(measureTrackingError(samples, 146.83, options.sampleRate)).toBeLessThan(1);
   });
 
   test('stops reading 0.3 s after a note ends', () => {
@@ -187,12 +186,12 @@ describe('notes over time', () => {
     expect(Math.max(...cents.map(Math.abs))).toBeLessThan(50);
   });
 
-  test('keeps the octave of a decaying note whose fundamental dies first', () => {
+  test('keeps the octave of a decaying note whose fundamental decays fastest', () => {
     const pluck = mixSignals(
       generateTone({ frequency: 330, decayRate: 40, seconds: 2 }),
       generateTone({ frequency: 660, decayRate: 12, seconds: 2 }),
     );
-    expect(measureError(pluck, 330)).toBeLessThan(1);
+    expect(measureTrackingError(pluck, 330)).toBeLessThan(1);
   });
 });
 
@@ -201,8 +200,8 @@ describe('room sound', () => {
     expect(listPitches(generateNoise({ color, seconds: 4, level: -30 }))).toEqual([]);
   });
 
-  test('gives no reading for knocks', () => {
-    expect(listPitches(generateKnocks(4))).toEqual([]);
+  test('gives no reading for noise bursts', () => {
+    expect(listPitches(generateNoiseBursts(4))).toEqual([]);
   });
 
   test.each([50, 60, 50.03])('gives no reading for mains hum at %d Hz', (frequency) => {
@@ -215,8 +214,10 @@ describe('room sound', () => {
     ).toEqual([]);
   });
 
-  test.each([49, 58.27, 61.74, 100, 120])('does not take a note at %d Hz for hum', (frequency) => {
-    expect(measureError(generateTone({ frequency, harmonics: HUM_HARMONICS }), frequency)).toBeLessThan(1);
+  test.each([49, 58.27, 61.74, 100, 120])('does not classify a note at %d Hz as hum', (frequency) => {
+    expect(
+      measureTrackingError(generateTone({ frequency, harmonics: HUM_HARMONICS }), frequency),
+    ).toBeLessThan(1);
   });
 
   test('reads a note that is quieter than the hum before it', () => {
@@ -230,6 +231,6 @@ describe('room sound', () => {
       generateTone({ frequency: 293.66, harmonics: SAWTOOTH_HARMONICS, seconds: 2, level: -30 }),
       generateNoise({ color: 'pink', seconds: 2, level: -30 }),
     );
-    expect(measureError(samples, 293.66)).toBeLessThan(3);
+    expect(measureTrackingError(samples, 293.66)).toBeLessThan(3);
   });
 });

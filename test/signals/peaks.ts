@@ -1,4 +1,5 @@
 import type { PitchEstimate } from '@/rules/pitch/harmonicFit';
+import { UNKNOWN_INHARMONICITY } from '@/rules/pitch/inharmonicity';
 import type { Peak } from '@/rules/pitch/peaks';
 
 export function buildPeak(frequency: number, overrides: Partial<Peak> = {}): Peak {
@@ -6,5 +7,12 @@ export function buildPeak(frequency: number, overrides: Partial<Peak> = {}): Pea
 }
 
 export function buildEstimate(frequency: number, overrides: Partial<PitchEstimate> = {}): PitchEstimate {
-  return { frequency, standardError: 0.1, correlation: 1, partials: [buildPeak(frequency)], ...overrides };
+  return {
+    frequency,
+    standardError: 0.1,
+    correlation: 1,
+    partials: [buildPeak(frequency)],
+    inharmonicity: UNKNOWN_INHARMONICITY,
+    ...overrides,
+  };
 }

@@ -30,3 +30,8 @@ export function measureMaxCents(readings: (number | null)[], expected: number): 
   if (readings.length === 0) throw new RangeError('readings must not be empty');
   return Math.max(...readings.map((reading) => Math.abs(measureCents(reading, expected))));
 }
+
+/** Returns the largest error in cents from the first full frame on, which ends 0.2 s into `samples`. */
+export function measureTrackingError(samples: Float32Array, expected: number, sampleRate?: number): number {
+  return measureMaxCents(trackPitch(samples, sampleRate).slice(1), expected);
+}
