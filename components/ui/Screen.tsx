@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ScrollView, type ScrollViewProps, StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
-import { useBottomInset } from '@/hooks/useBottomInset';
 import { useColors } from '@/hooks/useColors';
 
 import { IconButton } from './IconButton';
@@ -42,38 +41,6 @@ export function Screen({ title, subtitle, isTabRoot, headerActions, children }: 
   );
 }
 
-/** Controls that stay under the header while the content scrolls. */
-export function ScreenToolbar({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.toolbar}>{children}</View>;
-}
-
-/** The screen's main action, fixed above the bottom safe area. `onLayout` excludes that area. */
-export function ScreenFooter(props: Pick<ViewProps, 'children' | 'onLayout'>): ReactNode {
-  const colors = useColors();
-  const bottomInset = useBottomInset();
-  return (
-    <View style={{ paddingBottom: bottomInset, backgroundColor: colors.page }}>
-      <View {...props} style={[styles.footer, { borderColor: colors.divider }]} />
-    </View>
-  );
-}
-
-/** Returns the padding and spacing of a screen's scrolling content. */
-export function useContentStyle(): ScrollViewProps['contentContainerStyle'] {
-  return [styles.content, { paddingBottom: SPACING.gutter + useBottomInset() }];
-}
-
-export function ScreenScrollView({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
-  const contentStyle = useContentStyle();
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      {...props}
-      contentContainerStyle={[contentStyle, contentContainerStyle]}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   header: {
@@ -88,17 +55,4 @@ const styles = StyleSheet.create({
   },
   rootHeader: { paddingLeft: SPACING.gutter },
   titles: { flex: 1, gap: 2 },
-  toolbar: {
-    paddingHorizontal: SPACING.gutter,
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.xs,
-    gap: SPACING.sm,
-  },
-  footer: {
-    paddingHorizontal: SPACING.gutter,
-    paddingVertical: SPACING.md,
-    gap: SPACING.sm,
-    borderTopWidth: 1,
-  },
-  content: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md, gap: SPACING.md },
 });
