@@ -5,7 +5,7 @@ import { useFormState } from 'react-hook-form';
 
 import { noteInput, parseIfValid } from '@/rules/forms/inputSchemas';
 import { getLessonValues, lessonFormSchema, type LessonFormValues } from '@/rules/forms/lessonForm';
-import type { Lesson } from '@/rules/records/types';
+import type { Lesson, LessonNotes } from '@/rules/records/types';
 import { type LessonInput, updateLesson } from '@/rules/schedule/commands';
 import { findLesson } from '@/rules/studio/studio';
 
@@ -56,12 +56,14 @@ export function useLessonForm(lesson: Lesson): LessonForm {
 
   // The system can terminate an app in the background without warning.
   const saveEditedNotes = useEffectEvent(async () => {
+    const editedNotes = new Map<keyof LessonNotes, string>();
     for (const name of ['progress', 'homework', 'special'] as const) {
       const note = parseIfValid(noteInput, form.getValues(name));
-      if (!dirtyFields[name] || note === undefined) continue;
-      if (await runCommand(updateLesson(lesson, { [name]: note })))
-        form.resetField(name, { defaultValue: note });
+      if (dirtyFields[name] && note !== undefined) editedNotes.set(name, note);
     }
+    if (editedNotes.size === 0) return;
+    const isSaved = await runCommand(updateLesson(lesson, Object.fromEntries(editedNotes)));
+    if (isSaved) editedNotes.forEach((note, name) => form.resetField(name, { defaultValue: note }));
   });
   useEffect(() => {
     if (!isAppActive) void saveEditedNotes();

@@ -4,7 +4,6 @@ import { createStore } from 'zustand/vanilla';
 import type { Device } from '@/device/types';
 import { toMoment } from '@/rules/calendar/days';
 import { generateMissingLessons } from '@/rules/schedule/generateLessons';
-import { isEmptyChange } from '@/rules/studio/change';
 import type { Command, CommandContext } from '@/rules/studio/command';
 import { applyChange, createEmptySnapshot, toSnapshot, toStudio } from '@/rules/studio/studio';
 
@@ -65,7 +64,7 @@ export function createAppStore({ storage, locale, createId, readClock }: StoreDe
   ): Promise<void> {
     const before = store.getState().studio;
     const change = command(before, createContext());
-    const after = isEmptyChange(change) ? before : applyChange(before, change);
+    const after = applyChange(before, change);
     store.setState({ studio: after });
     try {
       await repository.saveChange(change);

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { CURRENCY_CODE_PATTERN } from '@/rules/money/currency';
 import {
   amountSchema,
   billingDaySchema,
@@ -152,7 +153,7 @@ export const RECORD_SCHEMAS: { [Name in CollectionName]: v.GenericSchema<unknown
 };
 
 export const settingsSchema: v.GenericSchema<unknown, Settings> = v.object({
-  currency: v.pipe(textSchema, v.regex(/^[A-Z]{3}$/, 'Must be a three-letter code, like USD.')),
+  currency: v.pipe(textSchema, v.regex(CURRENCY_CODE_PATTERN, 'Must be a three-letter code, like USD.')),
   weekStart: weekdaySchema,
   defaultDuration: durationSchema,
   hideAmounts: booleanSchema,

@@ -1,13 +1,10 @@
-import { sortBy } from 'es-toolkit/array';
-
 import { formatDuration, formatMonth } from '@/rules/calendar/format';
-import { shiftMonth } from '@/rules/calendar/months';
 import type { Month } from '@/rules/calendar/types';
 import type { AmountFormatter } from '@/rules/money/formatAmount';
 import type { FeeTerms, Student } from '@/rules/records/types';
 
 import type { Statement } from './statement';
-import { getTerms } from './terms';
+import { getTerms, listFeeChangeMonths } from './terms';
 
 function describeTerms(terms: FeeTerms, formatAmount: AmountFormatter): string {
   const amount = formatAmount(terms.feeAmount);
@@ -18,9 +15,8 @@ function describeTerms(terms: FeeTerms, formatAmount: AmountFormatter): string {
 
 /** Describes the terms of `month`, followed by each later change of terms. */
 export function describeFees(student: Student, month: Month, formatAmount: AmountFormatter): string[] {
-  const laterChanges = sortBy(student.earlierFees ?? [], ['through'])
-    .filter(({ through }) => through >= month)
-    .map(({ through }) => shiftMonth(through, 1))
+  const laterChanges = listFeeChangeMonths(student)
+    .filter((start) => start > month)
     .map((start) => `From ${formatMonth(start)}: ${describeTerms(getTerms(student, start), formatAmount)}`);
   return [describeTerms(getTerms(student, month), formatAmount), ...laterChanges];
 }

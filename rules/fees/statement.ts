@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit/math';
 import { getDayInMonth, getLastDayInMonth, getMonth } from '@/rules/calendar/months';
 import type { Day, Month } from '@/rules/calendar/types';
 import type { Amount, FeeTerms, Lesson, LessonStatus, Payment, Student } from '@/rules/records/types';
-import { filterByStudent, getMonthRecords } from '@/rules/studio/monthIndex';
+import { getStudentMonthRecords } from '@/rules/studio/monthIndex';
 import type { Studio } from '@/rules/studio/studio';
 
 import { getTerms, isInBillingPeriod } from './terms';
@@ -106,7 +106,7 @@ export function computeStatement(
 }
 
 export function getStatement(studio: Studio, student: Student, month: Month, today: Day): Statement {
-  const lessons = filterByStudent(getMonthRecords(studio.lessons, month), student.id);
-  const payments = filterByStudent(getMonthRecords(studio.payments, month), student.id);
+  const lessons = getStudentMonthRecords(studio.lessons, student.id, month);
+  const payments = getStudentMonthRecords(studio.payments, student.id, month);
   return computeStatement(student, month, lessons, payments, today);
 }

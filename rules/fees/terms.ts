@@ -37,12 +37,15 @@ export function freezeTermsBefore(student: Student, month: Month): EarlierFeeTer
   return [...olderTerms, { through, feeType, feeAmount, billingDay }];
 }
 
+/** Lists the first month of each change of terms, in ascending order. */
+export function listFeeChangeMonths(student: Student): Month[] {
+  return (student.earlierFees ?? []).map(({ through }) => shiftMonth(through, 1)).sort();
+}
+
 /** Returns the first month of the student's own terms, if they replace earlier ones in `thisMonth` or later. */
 export function findPendingFeeMonth(student: Student, thisMonth: Month): Month | undefined {
-  const firstMonths = (student.earlierFees ?? []).map(({ through }) => shiftMonth(through, 1));
-  return firstMonths
+  return listFeeChangeMonths(student)
     .filter((month) => month >= thisMonth)
-    .sort()
     .at(-1);
 }
 

@@ -3,7 +3,7 @@ import { sortEvents } from '@/rules/events/countdown';
 import { getBadgeStatement } from '@/rules/fees/ledger';
 import { getStatement, type Statement } from '@/rules/fees/statement';
 import type { Lesson, MessageKind, Student, StudentEvent } from '@/rules/records/types';
-import { isFuture } from '@/rules/schedule/lesson';
+import { isUpcoming } from '@/rules/schedule/lesson';
 import { findNextLesson, listLessonsWithNotes } from '@/rules/schedule/queries';
 import { filterByStudent } from '@/rules/studio/monthIndex';
 import { findLesson, type LessonKey, type Studio } from '@/rules/studio/studio';
@@ -27,10 +27,6 @@ export interface MessageTopics {
 
 function hasSummary(lesson: Lesson): boolean {
   return lesson.progress !== '' || lesson.homework !== '';
-}
-
-function isUpcoming(lesson: Lesson, now: Moment): boolean {
-  return lesson.status === 'scheduled' && isFuture(lesson, now);
 }
 
 function getKindForLesson(lesson: Lesson, now: Moment): MessageKind {

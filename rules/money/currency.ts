@@ -1,3 +1,5 @@
+export const CURRENCY_CODE_PATTERN = /^[A-Z]{3}$/;
+
 /**
  * ISO 4217 minor units, for the currencies that do not have two. This table is part of the storage
  * format: `Intl` is not used because its digits vary between engines, which would rescale stored amounts.

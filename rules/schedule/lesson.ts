@@ -45,6 +45,10 @@ export function isFuture(lesson: LessonTiming, now: Moment): boolean {
   return lesson.date > now.day || (lesson.date === now.day && lesson.startTime > now.time);
 }
 
+export function isUpcoming(lesson: Lesson, now: Moment): boolean {
+  return lesson.status === 'scheduled' && isFuture(lesson, now);
+}
+
 export function compareStartTimes(first: LessonTiming, second: LessonTiming): number {
   if (first.date !== second.date) return first.date < second.date ? -1 : 1;
   if (first.startTime !== second.startTime) return first.startTime < second.startTime ? -1 : 1;

@@ -19,7 +19,7 @@ export const sortStudentsByName = weakMapMemoize((students: readonly Student[]):
 /** Lists the archived students, or the active ones, by name. */
 export const listStudents = weakMapMemoize(
   (students: readonly Student[], filter: StudentFilter): readonly Student[] =>
-    sortStudentsByName(students.filter((student) => student.archived === (filter === 'archived'))),
+    sortStudentsByName(students).filter((student) => student.archived === (filter === 'archived')),
 );
 
 /** Keeps the students whose name, subject or parent name contain every word of `query`. */

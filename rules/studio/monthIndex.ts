@@ -35,6 +35,14 @@ export function filterByStudent<Item extends StudentRecord>(
   return groupByStudent(records).get(studentId) ?? NO_RECORDS;
 }
 
+export function getStudentMonthRecords<Item extends StudentRecord>(
+  index: MonthIndex<Item>,
+  studentId: string,
+  month: Month,
+): readonly Item[] {
+  return filterByStudent(getMonthRecords(index, month), studentId);
+}
+
 /** Lists the months of `index` in ascending order. */
 export const listIndexedMonths = weakMapMemoize((index: MonthIndex<unknown>): readonly Month[] =>
   Array.from(index.keys()).sort(),

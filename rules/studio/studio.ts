@@ -5,7 +5,7 @@ import type { Month } from '@/rules/calendar/types';
 import { DEFAULT_SETTINGS } from '@/rules/records/settings';
 import type { Lesson, Payment, Snapshot, Student } from '@/rules/records/types';
 
-import { applyEdits, type Change, type Identified } from './change';
+import { applyEdits, type Change, type Identified, isEmptyChange } from './change';
 import { groupBy } from './groupBy';
 import { applyIndexEdits, findRecord, listAllRecords, type MonthIndex } from './monthIndex';
 
@@ -57,6 +57,7 @@ export function toSnapshot(studio: Studio): Snapshot {
 }
 
 export function applyChange(studio: Studio, change: Change): Studio {
+  if (isEmptyChange(change)) return studio;
   return {
     students: applyEdits(studio.students, change.students),
     slots: applyEdits(studio.slots, change.slots),

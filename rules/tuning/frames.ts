@@ -1,10 +1,11 @@
 import type { InputBuffer } from '@/rules/audio/types';
+import { HOP_SECONDS } from '@/rules/pitch/constants';
 import { createPitchTracker, type PitchTracker } from '@/rules/pitch/tracker';
 
 /** The pitch in Hz during one tenth of a second of input, or null if it had none. */
 export type PitchFrame = number | null;
 
-export const FRAMES_PER_SECOND = 10;
+export const FRAMES_PER_SECOND = 1 / HOP_SECONDS;
 
 /**
  * Creates a function that runs buffers of any length and rate through the pitch tracker, and returns the

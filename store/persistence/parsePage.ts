@@ -1,3 +1,4 @@
+import { CURRENCY_CODE_PATTERN } from '@/rules/money/currency';
 import type { Identified } from '@/rules/studio/change';
 
 import type { TableName } from './layout';
@@ -22,7 +23,7 @@ const SHAPE_CHECKS: Record<TableName, (record: UncheckedRecord) => boolean> = {
   events: ({ studentId, date }) => typeof studentId === 'string' && typeof date === 'string',
   todos: ({ text }) => typeof text === 'string',
   messageTemplates: ({ body }) => typeof body === 'string',
-  settings: ({ currency }) => /^[A-Z]{3}$/.test(String(currency)),
+  settings: ({ currency }) => CURRENCY_CODE_PATTERN.test(String(currency)),
 };
 
 /** Returns the records of a page, or undefined if `text` is damaged. */
